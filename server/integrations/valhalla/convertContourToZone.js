@@ -1,0 +1,6 @@
+import { getPolygonVertices } from "@kawo/domain";
+import { convex } from "@turf/convex";
+
+export function convertContourToZone(contour) {
+  return getPolygonVertices(convex(contour).geometry);
+}
