@@ -1,0 +1,14 @@
+/**
+ * A failed call to Paystack. `code` is Paystack's error code, or else `timeout`, `network_error`, `invalid_response`
+ * or `http_<status>`. When `isRetryable` is true, Paystack may or may not have processed the request.
+ */
+export class PaystackError extends Error {
+  name = "PaystackError";
+
+  constructor(message, { code, isRetryable, statusCode = null, cause }) {
+    super(message, { cause });
+    this.code = code;
+    this.isRetryable = isRetryable;
+    this.statusCode = statusCode;
+  }
+}

@@ -1,0 +1,80 @@
+import { createHmac, timingSafeEqual } from "node:crypto";
+import { parseJson } from "./parseJson.js";
+import { checkoutSchema, createChargeSchema, createWebhookSchema, refundListSchema, refundSchema } from "./schemas.js";
+import { sendRequest } from "./sendRequest.js";
+
+const CURRENCY = "NGN";
+const CHANNELS = ["card", "bank_transfer"];
+const DEFAULT_TIMEOUT_MS = 10_000;
+
+/** Every asynchronous method rejects with a PaystackError. No result or error contains card or customer data. */
+export function createPaystackClient({ baseUrl, secretKey, timeoutMs = DEFAULT_TIMEOUT_MS }) {
+  const connection = { baseUrl, secretKey, timeoutMs };
+  const chargeSchema = createChargeSchema(secretKey.startsWith("sk_test_") ? "test" : "live");
+  const webhookSchema = createWebhookSchema(chargeSchema);
+
+  function initializeTransaction({ email, amountKobo, reference, callbackUrl }) {
+    return sendRequest(connection, {
+      method: "POST",
+      path: "/transaction/initialize",
+      body: {
+        email,
+        amount: amountKobo,
+        currency: CURRENCY,
+        reference,
+        channels: CHANNELS,
+        callback_url: callbackUrl,
+        metadata: { cancel_action: callbackUrl },
+      },
+      dataSchema: checkoutSchema,
+    });
+  }
+
+  /** Returns the charge, or null when Paystack does not know `reference`. */
+  async function verifyTransaction(reference) {
+    const path = `/transaction/verify/${encodeURIComponent(reference)}`;
+    try {
+      return await sendRequest(connection, { method: "GET", path, dataSchema: chargeSchema });
+    } catch (error) {
+      // The OpenAPI file documents 404; the live API is reported to answer 400 with this code.
+      if (error.statusCode === 404 || error.code === "transaction_not_found") return null;
+      throw error;
+    }
+  }
+
+  async function findRefund(reference) {
+    const path = `/refund?${new URLSearchParams({ reference })}`;
+    const refunds = await sendRequest(connection, { method: "GET", path, dataSchema: refundListSchema });
+    return refunds.find((refund) => refund.reference === reference);
+  }
+
+  /** Creates a refund, or returns the one that has `reference` (8 to 64 letters, digits, `_` or `-`). */
+  async function ensureRefund({ transactionReference, amountKobo, reference }) {
+    const body = { transaction: transactionReference, amount: amountKobo, reference };
+    try {
+      return await sendRequest(connection, { method: "POST", path: "/refund", body, dataSchema: refundSchema });
+    } catch (error) {
+      // No error proves that the refund is absent: a reply can be lost, and a repeated request can fail with 409,
+      // transaction_reversed or refund_amount_exceeds_transaction_amount.
+      const refund = await findRefund(reference);
+      if (!refund) throw error;
+      return { id: refund.id, status: refund.status };
+    }
+  }
+
+  function getRefund(id) {
+    const path = `/refund/${encodeURIComponent(id)}`;
+    return sendRequest(connection, { method: "GET", path, dataSchema: refundSchema });
+  }
+
+  /** Returns the event, or null unless `signatureHeader` (x-paystack-signature) is the signature of `rawBody`. */
+  function parseWebhook(rawBody, signatureHeader) {
+    if (!rawBody || typeof signatureHeader !== "string") return null;
+    const expectedSignature = Buffer.from(createHmac("sha512", secretKey).update(rawBody).digest("hex"));
+    const signature = Buffer.from(signatureHeader);
+    if (signature.length !== expectedSignature.length || !timingSafeEqual(signature, expectedSignature)) return null;
+    return webhookSchema.parse(parseJson(rawBody.toString()));
+  }
+
+  return { initializeTransaction, verifyTransaction, ensureRefund, getRefund, parseWebhook };
+}
