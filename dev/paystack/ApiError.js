@@ -1,4 +1,4 @@
-/** A request that the fake refuses, with the HTTP status and the error code of Paystack's reply. */
+/** A request that the fake refuses, with the HTTP status and the error code (if any) of Paystack's reply. */
 export class ApiError extends Error {
   name = "ApiError";
 

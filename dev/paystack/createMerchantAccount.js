@@ -86,7 +86,9 @@ export function createMerchantAccount({ publishWebhook, refundDelayMs }) {
     const transaction = getTransaction(transactionReference);
     // Paystack does not document the order of these checks. This order hides the 409, which is harder for a client.
     assertRefundable(transaction, amount);
-    if (refunds.has(reference)) throw new ApiError(409, "duplicate_reference", "Refund reference already exists");
+    if (refunds.has(reference)) {
+      throw new ApiError(409, undefined, `A refund with reference ${reference} already exists`);
+    }
 
     const createdAt = new Date().toISOString();
     const refund = { id: nextId++, reference, transactionReference, amount, status: "pending", createdAt };

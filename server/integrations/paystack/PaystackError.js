@@ -1,6 +1,6 @@
 /**
- * A failed call to Paystack. `code` is Paystack's error code, or else `timeout`, `network_error`, `invalid_response`
- * or `http_<status>`. When `isRetryable` is true, Paystack may or may not have processed the request.
+ * A failed call to Paystack. `code` is Paystack's error code, or one of the client's, such as `timeout`,
+ * `network_error` or `http_502`. When `isRetryable` is true, Paystack may or may not have processed the request.
  */
 export class PaystackError extends Error {
   name = "PaystackError";

@@ -1,5 +1,6 @@
 import { createHmac, timingSafeEqual } from "node:crypto";
 import { parseJson } from "./parseJson.js";
+import { PaystackError } from "./PaystackError.js";
 import { checkoutSchema, createChargeSchema, createWebhookSchema, refundListSchema, refundSchema } from "./schemas.js";
 import { sendRequest } from "./sendRequest.js";
 
@@ -42,13 +43,19 @@ export function createPaystackClient({ baseUrl, secretKey, timeoutMs = DEFAULT_T
     }
   }
 
-  async function findRefund(reference) {
+  async function findRefund({ reference, amountKobo }) {
     const path = `/refund?${new URLSearchParams({ reference })}`;
     const refunds = await sendRequest(connection, { method: "GET", path, dataSchema: refundListSchema });
-    return refunds.find((refund) => refund.reference === reference);
+    // Paystack documents the filter, but its list samples have no `reference` field.
+    return refunds.find((refund) =>
+      refund.reference === undefined ? refund.amount === amountKobo : refund.reference === reference,
+    );
   }
 
-  /** Creates a refund, or returns the one that has `reference` (8 to 64 letters, digits, `_` or `-`). */
+  /**
+   * Creates a refund, or returns the one that has `reference` (8 to 64 letters, digits, `_` or `-`). That includes a
+   * failed one, so sending a failed refund again takes a new `reference`.
+   */
   async function ensureRefund({ transactionReference, amountKobo, reference }) {
     const body = { transaction: transactionReference, amount: amountKobo, reference };
     try {
@@ -56,9 +63,15 @@ export function createPaystackClient({ baseUrl, secretKey, timeoutMs = DEFAULT_T
     } catch (error) {
       // No error proves that the refund is absent: a reply can be lost, and a repeated request can fail with 409,
       // transaction_reversed or refund_amount_exceeds_transaction_amount.
-      const refund = await findRefund(reference);
-      if (!refund) throw error;
-      return { id: refund.id, status: refund.status };
+      const refund = await findRefund({ reference, amountKobo });
+      if (refund) return { id: refund.id, status: refund.status };
+      if (error.statusCode !== 409) throw error;
+      // The refund exists, so a permanent error would let the caller pay the customer a second time.
+      throw new PaystackError(`Paystack has refund ${reference} but does not list it`, {
+        code: "refund_not_listed",
+        isRetryable: true,
+        cause: error,
+      });
     }
   }
 

@@ -35,10 +35,12 @@ function createClient(overrides) {
   return createPaystackClient({ baseUrl: paystack.url, secretKey: paystack.secretKey, ...overrides });
 }
 
-/** Creates a client whose server answers every request with `statusCode` and `body`. */
-async function createStubbedClient(statusCode, body) {
+/** Creates a client whose server answers each HTTP method with a fixed `[statusCode, body]`. */
+async function createStubbedClient(repliesByMethod) {
   const app = Fastify({ forceCloseConnections: true });
-  app.all("*", (request, reply) => reply.code(statusCode).send(body));
+  for (const [method, [statusCode, body]] of Object.entries(repliesByMethod)) {
+    app.route({ method, url: "*", handler: (request, reply) => reply.code(statusCode).send(body) });
+  }
   onTestFinished(() => app.close());
   return createClient({ baseUrl: await app.listen({ host: "127.0.0.1", port: 0 }) });
 }
@@ -108,7 +110,7 @@ describe("verifyTransaction", () => {
   });
 
   test("returns null for 404", async () => {
-    const stubbedClient = await createStubbedClient(404, { status: false, message: "Entity not found" });
+    const stubbedClient = await createStubbedClient({ GET: [404, { status: false, message: "Entity not found" }] });
 
     expect(await stubbedClient.verifyTransaction("unknown")).toBeNull();
   });
@@ -153,6 +155,24 @@ describe("ensureRefund", () => {
     const result = createClient({ timeoutMs: SHORT_TIMEOUT_MS }).ensureRefund(FULL_REFUND);
 
     await expect(result).rejects.toMatchObject({ code: "timeout", isRetryable: true });
+  });
+
+  test("matches a listed refund by amount when the list omits references", async () => {
+    const stubbedClient = await createStubbedClient({
+      POST: [409, { status: false }],
+      GET: [200, { status: true, data: [{ id: 7, status: "processed", amount: 500_00 }] }],
+    });
+
+    expect(await stubbedClient.ensureRefund(PARTIAL_REFUND)).toEqual({ id: "7", status: "processed" });
+  });
+
+  test("rejects as retryable when the refund behind a 409 is not listed", async () => {
+    const stubbedClient = await createStubbedClient({
+      POST: [409, { status: false }],
+      GET: [200, { status: true, data: [] }],
+    });
+
+    await expect(stubbedClient.ensureRefund(PARTIAL_REFUND)).rejects.toMatchObject({ isRetryable: true });
   });
 
   test("rejects when a refund with another reference reversed the transaction", async () => {
@@ -246,7 +266,7 @@ describe("errors", () => {
     [200, "invalid_response"],
     [502, "http_502"],
   ])("marks HTML with status %i as retryable with code %s", async (statusCode, code) => {
-    const stubbedClient = await createStubbedClient(statusCode, "<html></html>");
+    const stubbedClient = await createStubbedClient({ GET: [statusCode, "<html></html>"] });
 
     await expect(stubbedClient.verifyTransaction("attempt-1")).rejects.toMatchObject({ code, isRetryable: true });
   });
@@ -262,7 +282,7 @@ describe("errors", () => {
     [200, { status: true, data: { customer: { email: "amaka@example.com" } } }],
     [200, "amaka@example.com"],
   ])("keeps customer data out of the error for the reply %i %j", async (statusCode, body) => {
-    const stubbedClient = await createStubbedClient(statusCode, body);
+    const stubbedClient = await createStubbedClient({ POST: [statusCode, body] });
 
     await expect(stubbedClient.initializeTransaction(CHECKOUT)).rejects.toSatisfy(
       (error) => !inspect(error, { depth: null }).includes("amaka"),
