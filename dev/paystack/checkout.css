@@ -51,7 +51,7 @@ dl {
   text-align: left;
 }
 dd {
-  overflow-wrap: anywhere;
+  word-break: break-all;
   text-align: right;
 }
 form {
