@@ -1,0 +1,3 @@
+export const consoleCrashReporter = {
+  captureException: (error) => console.error(error),
+};

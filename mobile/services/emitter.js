@@ -1,0 +1,16 @@
+/** Creates an emitter of one event. `subscribe(listener)` returns the function that unsubscribes. */
+export function createEmitter() {
+  const listeners = new Set();
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(value) {
+      for (const listener of [...listeners]) listener(value);
+    },
+  };
+}

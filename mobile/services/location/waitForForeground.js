@@ -1,0 +1,13 @@
+import { AppState } from "react-native";
+
+export function waitForForeground() {
+  if (AppState.currentState !== "background") return Promise.resolve();
+
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state !== "active") return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
