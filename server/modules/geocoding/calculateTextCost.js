@@ -1,4 +1,4 @@
-import { listSpellings, listWordForms } from "./placeWords.js";
+import { listWordForms } from "./placeWords.js";
 
 export const TYPO_COST = 3;
 const PREFIX_COST = 1;
@@ -6,11 +6,11 @@ const SKIPPED_FIRST_WORD_COST = 1;
 const UNMATCHED_WORD_COST = 0.3;
 
 /**
- * Returns how badly `tokens` match the place's name or best alias: 0 for the same words, Infinity for no match.
- * A token is one typed word: `{ word, corrections }`.
+ * Returns how badly `tokens` match the best of a place's `spellings`: 0 for the same words, Infinity for no match.
+ * A token is one typed word: `{ word, corrections, isWholeWord? }`. It also matches as a prefix unless `isWholeWord`.
  */
-export function calculateTextCost(tokens, place) {
-  return Math.min(...listSpellings(place).map((nameWords) => calculateSpellingCost(tokens, nameWords)));
+export function calculateTextCost(tokens, spellings) {
+  return Math.min(...spellings.map((nameWords) => calculateSpellingCost(tokens, nameWords)));
 }
 
 function calculateSpellingCost(tokens, nameWords) {
@@ -29,10 +29,10 @@ function calculateSpellingCost(tokens, nameWords) {
   return cost + (nameWords.length - tokens.length) * UNMATCHED_WORD_COST;
 }
 
-function calculateWordCost({ word, corrections }, nameWord) {
+function calculateWordCost({ word, corrections, isWholeWord }, nameWord) {
   const nameForms = listWordForms(nameWord);
   if (nameForms.includes(word)) return 0;
-  const isPrefix = (text) => nameForms.some((form) => form.startsWith(text));
+  const isPrefix = (text) => !isWholeWord && nameForms.some((form) => form.startsWith(text));
   if (isPrefix(word)) return PREFIX_COST;
   if (corrections.some((correction) => nameForms.includes(correction))) return TYPO_COST;
   return corrections.some(isPrefix) ? TYPO_COST + PREFIX_COST : Infinity;

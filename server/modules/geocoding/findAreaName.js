@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { formatAreaName } from "./formatAreaName.js";
+import { formatAreaName } from "./areaNames.js";
 
 /**
  * Returns a short name such as "Yaba, Lagos". Riders see it before accepting a job, so it comes from bundled areas

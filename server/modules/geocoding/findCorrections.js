@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { isGenericWord } from "./placeWords.js";
 
 const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
 // A shorter term is one edit away from too many names.
@@ -21,7 +22,7 @@ export async function findCorrections(database, words) {
 
 /** Lists the results of one deletion, transposition, substitution or insertion. */
 function listEdits(word) {
-  if (!CORRECTABLE_WORD_PATTERN.test(word)) return [];
+  if (isGenericWord(word) || !CORRECTABLE_WORD_PATTERN.test(word)) return [];
   const edits = new Set();
   for (let index = 0; index < word.length; index++) {
     const [head, letter, tail] = [word.slice(0, index), word[index], word.slice(index + 1)];

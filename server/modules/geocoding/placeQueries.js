@@ -33,6 +33,6 @@ export function findCandidatePlaces(database, tokens, points) {
 
 function createTermsCondition(tokens) {
   const terms = tokens.flatMap(({ word, corrections }) => [word, ...corrections]);
-  // The subquery hides the array from the planner, which underestimates the cost of && and skips the index otherwise.
+  // The subquery hides the terms from the planner, so that a common prefix cannot cause a sequential scan.
   return sql`terms && (SELECT ${terms}::text[])`;
 }

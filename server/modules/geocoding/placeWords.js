@@ -8,6 +8,7 @@ const SYNONYM_GROUPS = [
   ["crescent", "cres", "cresc"],
   ["drive", "dr"],
   ["doctor", "dr"],
+  ["way", "wy"],
   ["lane", "ln"],
   ["boulevard", "blvd"],
   ["expressway", "expy"],
@@ -24,6 +25,9 @@ const SYNONYM_GROUPS = [
   ["3rd", "third"],
   ["4th", "fourth"],
 ];
+const FORMS_BY_WORD = new Map(
+  SYNONYM_GROUPS.flat().map((word) => [word, SYNONYM_GROUPS.filter((group) => group.includes(word)).flat()]),
+);
 
 // Hausa's hooked letters have no Unicode decomposition.
 const HOOKED_LETTERS = { ɓ: "b", ɗ: "d", ƙ: "k", ƴ: "y" };
@@ -43,7 +47,19 @@ export function splitWords(text) {
 
 /** Returns `word` with its abbreviations or expansions. */
 export function listWordForms(word) {
-  return [...new Set([word, ...SYNONYM_GROUPS.filter((group) => group.includes(word)).flat()])];
+  return FORMS_BY_WORD.get(word) ?? [word];
+}
+
+/** Returns true for words such as "road" and "ii", which many names share. */
+export function isGenericWord(word) {
+  return FORMS_BY_WORD.has(word);
+}
+
+/** Returns the same key for spellings of one name: "Wuse II" and "wuse 2", "Oba-Akran Ave" and "Oba Akran Avenue". */
+export function createNameKey(name) {
+  return splitWords(name)
+    .map((word) => listWordForms(word)[0])
+    .join("");
 }
 
 /** Compound names are written both ways: "Sabon Gari" and "Sabongari". `words` needs two elements. */
@@ -55,17 +71,13 @@ export function joinFirstTwoWords([firstWord, secondWord, ...otherWords]) {
 export function listSpellings({ name, aliases }) {
   return [name, ...aliases]
     .map(splitWords)
-    .flatMap((words) => (words.length > 1 && isPlainWord(words[1]) ? [words, joinFirstTwoWords(words)] : [words]));
+    .flatMap((words) => (words.length > 1 && !isGenericWord(words[1]) ? [words, joinFirstTwoWords(words)] : [words]));
 }
 
 /** Returns the value of `places.terms`: every prefix of every word that can find the place. */
 export function createSearchTerms(place) {
   const words = listSpellings(place).flat().flatMap(listWordForms);
   return [...new Set(words.flatMap(listPrefixes))];
-}
-
-function isPlainWord(word) {
-  return listWordForms(word).length === 1;
 }
 
 function listPrefixes(word) {

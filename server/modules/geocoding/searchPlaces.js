@@ -19,7 +19,6 @@ export async function searchPlaces(context, { query, lat, lng }) {
   return { places };
 }
 
-function createSuggestion({ place: { id, name, description, lat, lng }, houseNumber }) {
-  const line = `${houseNumber ? `${houseNumber} ` : ""}${name}, ${description}`;
-  return { id, name, description, line, lat, lng };
+function createSuggestion({ place: { id, name, description, lat, lng }, linePrefix }) {
+  return { id, name, description, line: `${linePrefix}${name}, ${description}`, lat, lng };
 }
