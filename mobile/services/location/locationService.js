@@ -1,4 +1,4 @@
-import { LOCATION_INTERVAL_MS, SECOND_MS } from "@kawo/domain";
+import { LOCATION_INTERVAL_MS } from "@kawo/domain";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { colors } from "../../constants/theme.js";
@@ -9,7 +9,7 @@ import { waitForForeground } from "./waitForForeground.js";
 
 const TASK_NAME = "kawo-rider-location";
 // Without a tolerance, a fix that arrives slightly early would be dropped and the interval would double.
-const JITTER_TOLERANCE_MS = SECOND_MS;
+const JITTER_TOLERANCE_MS = 900;
 
 const TRACKING_OPTIONS = {
   accuracy: Location.Accuracy.High,

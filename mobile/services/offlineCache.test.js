@@ -1,0 +1,80 @@
+import { openDatabaseAsync } from "expo-sqlite";
+import initSqlJs from "sql.js/dist/sql-asm.js";
+import { createOfflineCache } from "./offlineCache.js";
+
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
+
+let sqlJs;
+
+beforeAll(async () => {
+  sqlJs = await initSqlJs();
+});
+
+beforeEach(() => {
+  openDatabaseAsync.mockResolvedValue(createInMemoryDatabase());
+});
+
+/** The methods of expo-sqlite's database that the cache calls, on a real SQLite engine. */
+function createInMemoryDatabase() {
+  const database = new sqlJs.Database();
+  return {
+    execAsync: async (sql) => database.exec(sql),
+    runAsync: async (sql, parameters) => database.run(sql, parameters),
+    async getAllAsync(sql, parameters) {
+      const rows = [];
+      database.each(sql, parameters, (row) => rows.push(row));
+      return rows;
+    },
+  };
+}
+
+test("returns an entry that an earlier instance wrote", async () => {
+  await createOfflineCache().writeEntry("amaka", '["orders"]', [{ vendorName: "Mama's Ọ̀fadà", deliveryCode: "0482" }]);
+
+  expect(await createOfflineCache().readEntries("amaka")).toEqual([
+    { key: '["orders"]', value: [{ vendorName: "Mama's Ọ̀fadà", deliveryCode: "0482" }], updatedAt: expect.any(Number) },
+  ]);
+});
+
+test("replaces the value of an existing key", async () => {
+  const cache = createOfflineCache();
+  await cache.writeEntry("amaka", "order", "placed");
+
+  await cache.writeEntry("amaka", "order", "delivered");
+
+  expect(await cache.readEntries("amaka")).toMatchObject([{ value: "delivered" }]);
+});
+
+test("returns no entry of another user", async () => {
+  const cache = createOfflineCache();
+  await cache.writeEntry("amaka", "order", "placed");
+
+  expect(await cache.readEntries("tunde")).toEqual([]);
+});
+
+test("evicts the least recently written entry beyond 200", async () => {
+  const cache = createOfflineCache();
+  const initialKeys = Array.from({ length: 200 }, (_, index) => `key-${index}`);
+  for (const key of [...initialKeys, "key-0"]) await cache.writeEntry("amaka", key, null);
+
+  await cache.writeEntry("amaka", "key-200", null);
+
+  const entries = await cache.readEntries("amaka");
+  expect(entries.map((entry) => entry.key)).toEqual([...initialKeys.slice(2), "key-0", "key-200"]);
+});
+
+test("clear also removes an entry whose write is pending", async () => {
+  const cache = createOfflineCache();
+
+  await Promise.all([cache.writeEntry("amaka", "order", "placed"), cache.clear()]);
+
+  expect(await cache.readEntries("amaka")).toEqual([]);
+});
+
+test("opens the database again after a failure to open it", async () => {
+  openDatabaseAsync.mockRejectedValueOnce(new Error("disk I/O error"));
+  const cache = createOfflineCache();
+  await Promise.allSettled([cache.readEntries("amaka")]);
+
+  expect(await cache.readEntries("amaka")).toEqual([]);
+});
