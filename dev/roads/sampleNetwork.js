@@ -116,7 +116,7 @@ export const BRIDGES = [
 export const DISTRICTS = [
   {
     name: "Yaba", rotationDegrees: 16, blockMeters: 125,
-    boundary: [[6.528, 3.366], [6.528, 3.392], [6.512, 3.395], [6.495, 3.39], [6.495, 3.3615], [6.51, 3.3625]],
+    boundary: [[6.528, 3.366], [6.528, 3.392], [6.517, 3.399], [6.495, 3.39], [6.495, 3.3615], [6.51, 3.3625]],
   },
   {
     name: "Ebute Metta", rotationDegrees: 24, blockMeters: 115,
@@ -132,7 +132,7 @@ export const DISTRICTS = [
   },
   {
     name: "Ikoyi", rotationDegrees: 78, blockMeters: 175,
-    boundary: [[6.458, 3.406], [6.463, 3.42], [6.461, 3.449], [6.449, 3.452], [6.443, 3.443], [6.441, 3.406]],
+    boundary: [[6.458, 3.406], [6.467, 3.44], [6.464, 3.462], [6.456, 3.461], [6.443, 3.445], [6.441, 3.406]],
   },
   {
     name: "Victoria Island", rotationDegrees: 96, blockMeters: 145,

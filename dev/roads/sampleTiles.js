@@ -5,7 +5,7 @@ import { CONFIG_PATHS } from "@kawo/server/integrations/valhalla/createConfig.js
 import { buildRoadTiles, hasRoadTiles } from "@kawo/server/integrations/valhalla/roadTiles.js";
 import { createSampleExtract } from "./createSampleExtract.js";
 
-const CACHE_DIRECTORY = path.join(import.meta.dirname, "tiles");
+const DEFAULT_CACHE_DIRECTORY = path.join(import.meta.dirname, "tiles");
 const SOURCE_FILE_NAMES = ["sampleNetwork.js", "generateSideStreets.js", "createSampleExtract.js", "formatOsmXml.js"];
 
 async function hashSourceFiles() {
@@ -15,13 +15,13 @@ async function hashSourceFiles() {
 }
 
 /** Returns the directory of the sample network's tiles, building them if its source files changed. */
-export async function ensureSampleTiles() {
+export async function ensureSampleTiles({ cacheDirectory = DEFAULT_CACHE_DIRECTORY } = {}) {
   // Each version has its own directory, so a rebuild never changes the tiles under a running server.
-  const tilesDirectory = path.join(CACHE_DIRECTORY, await hashSourceFiles());
+  const tilesDirectory = path.join(cacheDirectory, await hashSourceFiles());
   if (hasRoadTiles(tilesDirectory)) return tilesDirectory;
 
-  await mkdir(CACHE_DIRECTORY, { recursive: true });
-  const stagingDirectory = await mkdtemp(path.join(CACHE_DIRECTORY, "staging-"));
+  await mkdir(cacheDirectory, { recursive: true });
+  const stagingDirectory = await mkdtemp(path.join(cacheDirectory, "staging-"));
   try {
     const extractPath = path.join(stagingDirectory, "sample.osm");
     await writeFile(extractPath, createSampleExtract());

@@ -34,7 +34,8 @@ async function runTileBuilder(extractPath, outputDirectory) {
   } catch (error) {
     const lastOutputLine = error.stderr.trim().split("\n").at(-1).replace("what():", "").trim();
     const reason = lastOutputLine || `the builder ended with ${error.signal ?? error.code}`;
-    throw new Error(`Cannot build road tiles from ${extractPath}: ${reason}`, { cause: error });
+    const hint = "Check that it is a .osm.pbf or .osm file that contains roads.";
+    throw new Error(`Cannot build road tiles from ${extractPath} (${reason}). ${hint}`, { cause: error });
   }
   if (!hasRoadTiles(outputDirectory)) {
     throw new Error(`Cannot build road tiles from ${extractPath}: it contains no drivable roads`);
