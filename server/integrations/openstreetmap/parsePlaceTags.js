@@ -21,7 +21,7 @@ const LANDMARK_VALUES_BY_KEY = {
   landuse: ["residential", "commercial", "retail", "industrial"],
   railway: ["station"],
 };
-const ALIAS_KEYS = ["alt_name", "short_name", "old_name", "official_name", "name:en"];
+const ALIAS_KEYS = ["alt_name", "short_name", "old_name", "loc_name", "official_name", "name:en"];
 
 /** Returns `{ kind, name, aliases }` for the tags of a named town, area, street or landmark, and otherwise null. */
 export function parsePlaceTags(tags) {

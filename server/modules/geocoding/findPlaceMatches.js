@@ -7,15 +7,13 @@ import { joinFirstTwoWords } from "./placeWords.js";
 
 // A mistyped query of this many words does not match another place by chance.
 const UNAMBIGUOUS_WORD_COUNT = 3;
+const NUMBERED_NAME_COST = -3;
 
 /** Returns the unsorted matches of a parsed query: as typed, then with typos corrected, then for parts of it. */
 export async function findPlaceMatches(database, { houseNumber, text, words, allWords }, origin) {
   const search = { database, houseNumber, text, origin };
   const matches = await matchInterpretations(search, await listInterpretations(database, createTokens(words), origin));
-  if (houseNumber) {
-    // The number may be part of the name, as in "1004 Estate".
-    matches.push(...(await matchName({ ...search, houseNumber: null }, createTokens(allWords))));
-  }
+  if (houseNumber) matches.push(...(await matchNumberedName(search, allWords)));
   if (matches.some(({ cost }) => cost <= TYPO_COST || words.length >= UNAMBIGUOUS_WORD_COUNT)) return matches;
 
   const correctionsByWord = await findCorrections(database, words);
@@ -34,6 +32,13 @@ async function matchInterpretations(search, interpretations) {
     interpretations.map(({ nameTokens, localities }) => matchName(search, nameTokens, localities)),
   );
   return matchLists.flat();
+}
+
+/** Matches a name that contains the apparent house number, such as "1004 Estate", and prefers it to other estates. */
+async function matchNumberedName(search, allWords) {
+  const tokens = createTokens(allWords).map((token, index) => ({ ...token, isWholeWord: index < allWords.length - 1 }));
+  const matches = await matchName({ ...search, houseNumber: null }, tokens);
+  return matches.map((match) => ({ ...match, cost: match.cost + NUMBERED_NAME_COST }));
 }
 
 /** Matches "Ala-Gomeji" to Alagomeji. */

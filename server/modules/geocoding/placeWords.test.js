@@ -1,0 +1,20 @@
+import { expect, test } from "vitest";
+import { createNameKey, splitWords } from "./placeWords.js";
+
+test.each([
+  ["IKEJA", ["ikeja"]],
+  ["Èbúté-Mẹ́tta", ["ebute", "metta"]],
+  ["Ƙofar Ɗan Agundi", ["kofar", "dan", "agundi"]],
+  ["Jama’are", ["jamaare"]],
+  ["Ikeja G.R.A.", ["ikeja", "gra"]],
+  ["V/I", ["vi"]],
+  ["Wuse2", ["wuse", "2"]],
+  ["3rd Avenue", ["3rd", "avenue"]],
+  ["%_\\", []],
+])("splitWords(%j) returns %j", (text, expectedWords) => {
+  expect(splitWords(text)).toEqual(expectedWords);
+});
+
+test.each(["Oba Akran Avenue", "oba-akran ave", "Obaakran Av."])("createNameKey normalizes %j", (name) => {
+  expect(createNameKey(name)).toBe("obaakranavenue");
+});
