@@ -1,5 +1,5 @@
 import { openDatabaseAsync } from "expo-sqlite";
-import initSqlJs from "sql.js/dist/sql-asm.js";
+import initSqlJs from "sql.js";
 import { createOfflineCache } from "./offlineCache.js";
 
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
