@@ -22,6 +22,8 @@ export default defineConfig([
     settings: { "import/ignore": ["node_modules"] },
     rules: {
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      // Vitest and Playwright read a fixture's dependencies from its destructured parameter.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       "prefer-const": "error",
       "react/no-unescaped-entities": "off",
       "import/no-cycle": ["error", { ignoreExternal: true }],

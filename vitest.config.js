@@ -1,7 +1,12 @@
 import { defineConfig } from "vitest/config";
 
 const EXTERNAL_TESTS = "**/*.external.test.js";
-const serverOptions = { testTimeout: 60_000, hookTimeout: 120_000 };
+const serverOptions = {
+  globalSetup: "server/test/globalSetup.js",
+  testTimeout: 60_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 15_000 } },
+};
 
 export default defineConfig({
   test: {

@@ -1,5 +1,6 @@
 import polyline from "@mapbox/polyline";
 import { distance } from "@turf/distance";
+import CheapRuler from "cheap-ruler";
 
 // Valhalla encodes route shapes with six decimal places.
 const POLYLINE_PRECISION = 6;
@@ -12,6 +13,13 @@ export function toGeoJsonPosition({ lat, lng }) {
 /** Returns the straight-line distance between two `{ lat, lng }` points. */
 export function calculateDistanceMeters(origin, destination) {
   return distance(toGeoJsonPosition(origin), toGeoJsonPosition(destination), { units: "meters" });
+}
+
+/** Returns a function that gives the metres from `origin` to a point in the same city. Quick enough for long lists. */
+export function createDistanceFunction(origin) {
+  const ruler = new CheapRuler(origin.lat, "meters");
+  const originPosition = toGeoJsonPosition(origin);
+  return (point) => ruler.distance(originPosition, toGeoJsonPosition(point));
 }
 
 /** Returns the point at `fraction` (0 to 1) of the way from `origin` to `destination`. */

@@ -7,6 +7,7 @@ export * from "./openingHours.js";
 export * from "./orderTransitions.js";
 export * from "./phoneNumbers.js";
 export * from "./pricing.js";
+export * from "./routes.js";
 export * from "./schemas/accounts.js";
 export * from "./schemas/fields.js";
 export * from "./schemas/orders.js";

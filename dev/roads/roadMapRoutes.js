@@ -32,7 +32,7 @@ function decodeRoads(tileBuffer) {
 export function registerRoadMapRoutes(app, { tilesDirectory }) {
   const actor = createActor(tilesDirectory);
 
-  app.get("/roads/:z/:x/:y", async ({ params }, reply) => {
+  app.get("/roads/:z/:x/:y", { config: { access: "public", rateLimit: false } }, async ({ params }, reply) => {
     const tile = { z: Number(params.z), x: Number(params.x), y: Number(params.y) };
     if (!isValidTile(tile)) {
       const message = `z must be an integer from ${MIN_ZOOM} to ${MAX_ZOOM}, and x and y integers from 0 to 2^z - 1`;

@@ -46,3 +46,8 @@ export const riderLocationSchema = pointSchema.extend({
   heading: z.number().min(0).max(360).nullish(),
   recordedAt: z.iso.datetime({ offset: true }).transform((text) => new Date(text)),
 });
+
+export const reviewSchema = z.object({
+  rating: z.int("Choose from 1 to 5 stars.").min(1, "Choose from 1 to 5 stars.").max(5, "Choose from 1 to 5 stars."),
+  comment: createOptionalTextSchema(500).default(""),
+});

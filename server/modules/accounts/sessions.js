@@ -1,0 +1,40 @@
+import { hash, randomBytes } from "node:crypto";
+import { addDays } from "date-fns/addDays";
+import { selectUsers } from "./userQueries.js";
+
+const SESSION_LIFETIME_DAYS = 90;
+
+const hashToken = (token) => hash("sha256", token);
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createSession({ database, clock }, userId) {
+  const token = randomBytes(32).toString("base64url");
+  await database
+    .insertInto("sessions")
+    .values({ userId, tokenHash: hashToken(token), expiresAt: addDays(clock.now(), SESSION_LIFETIME_DAYS) })
+    .execute();
+  return token;
+}
+
+export function findSessionUser({ database, clock }, token) {
+  return selectUsers(database)
+    .innerJoin("sessions", "sessions.userId", "users.id")
+    .select("sessions.id as sessionId")
+    .where("sessions.tokenHash", "=", hashToken(token))
+    .where("sessions.expiresAt", ">", clock.now())
+    .executeTakeFirst();
+}
+
+/** Deletes the sessions that match a Kysely `where` condition and closes their sockets. */
+export async function revokeSessions({ database, realtime }, ...condition) {
+  const sessions = await database
+    .deleteFrom("sessions")
+    .where(...condition)
+    .returning("id")
+    .execute();
+  realtime.disconnectSessions(sessions.map((session) => session.id));
+}
+
+export function deleteExpiredSessions(context) {
+  return revokeSessions(context, "expiresAt", "<=", context.clock.now());
+}

@@ -1,0 +1,51 @@
+import { addressSchema } from "@kawo/domain";
+import * as z from "zod";
+import { coordinatesSchema, idParamsSchema, noContentResponse } from "../../http/schemas.js";
+import { listAddresses } from "./addressQueries.js";
+import { deleteAddress } from "./deleteAddress.js";
+import { saveAddress } from "./saveAddress.js";
+
+const savedAddressSchema = coordinatesSchema.extend({
+  id: z.string(),
+  label: z.string(),
+  line: z.string(),
+  area: z.string(),
+  notes: z.string(),
+  isDefault: z.boolean(),
+});
+
+export function registerAddressRoutes(app, context) {
+  const config = { access: "customer" };
+
+  app.get("/addresses", {
+    config,
+    schema: { summary: "List saved addresses", response: { 200: z.array(savedAddressSchema) } },
+    handler: ({ user }) => listAddresses(context, user.id),
+  });
+
+  app.post("/addresses", {
+    config,
+    schema: { summary: "Add an address", body: addressSchema, response: { 200: savedAddressSchema } },
+    handler: ({ user, body }) => saveAddress(context, { userId: user.id, address: body }),
+  });
+
+  app.put("/addresses/:id", {
+    config,
+    schema: {
+      summary: "Edit an address",
+      params: idParamsSchema,
+      body: addressSchema,
+      response: { 200: savedAddressSchema },
+    },
+    handler: ({ user, params, body }) => saveAddress(context, { userId: user.id, addressId: params.id, address: body }),
+  });
+
+  app.delete("/addresses/:id", {
+    config,
+    schema: { summary: "Delete an address", params: idParamsSchema, response: noContentResponse },
+    handler: async ({ user, params }, reply) => {
+      await deleteAddress(context, { userId: user.id, addressId: params.id });
+      reply.status(204);
+    },
+  });
+}

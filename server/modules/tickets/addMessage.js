@@ -1,0 +1,38 @@
+import { sql } from "kysely";
+import { notifyUsers } from "../../realtime/notifyUsers.js";
+import { listSupportAgentIds } from "../accounts/userQueries.js";
+
+/**
+ * Appends `message`, which is `{ senderType, senderId?, body }`, and tells the ticket's user and the agents.
+ * After an agent's message the ticket waits for the user. After any other it is open.
+ */
+export async function addMessage(transaction, ticket, message) {
+  const { database, clock, realtime } = transaction;
+  const now = clock.now();
+  const status = message.senderType === "agent" ? "waiting" : "open";
+  const isFromUser = message.senderType === "user";
+
+  await database
+    .updateTable("tickets")
+    .set({
+      status,
+      statusChangedAt: sql`case when status = ${status} then status_changed_at else ${now} end`,
+      lastMessageAt: now,
+      unreadCount: isFromUser ? 0 : sql`unread_count + 1`,
+    })
+    .where("id", "=", ticket.id)
+    .execute();
+  const { id } = await database
+    .insertInto("messages")
+    .values({ ...message, ticketId: ticket.id, createdAt: now })
+    .returning("id")
+    .executeTakeFirstOrThrow();
+
+  const agentIds = await listSupportAgentIds(transaction);
+  realtime.emitToUsers([ticket.userId, ...agentIds], "message", { ticketId: ticket.id, messageId: id });
+  if (!isFromUser) {
+    const notification = { role: ticket.role, ticketId: ticket.id, title: "Kawo support", body: message.body };
+    notifyUsers(transaction, [ticket.userId], notification);
+  }
+  return id;
+}
