@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 import App from "./App.js";
 import { createAlertSound } from "./services/alertSound.js";
@@ -25,6 +26,7 @@ const services = {
   socket,
   googleSignIn: createGoogleSignIn({ clientId: googleClientId }),
   tokenStore,
+  settingsStorage: AsyncStorage,
   offlineCache: createOfflineCache(),
   location: createLocationService({ sendLocation: createLocationSender({ apiUrl, socket, tokenStore }) }),
   push: createPushService({ socket }),

@@ -5,7 +5,7 @@ import { fakeGoogleSignIn } from "../fakeGoogleSignIn.js";
 import { createFakePush } from "../fakePush.js";
 import { createSimulatedLocation } from "../simulatedLocation.js";
 import { createAlertSound } from "./alertSound.js";
-import { apiUrl, notificationPermission } from "./config.js";
+import { apiUrl, locationPermission, notificationPermission } from "./config.js";
 import { DateTimePicker } from "./DateTimePicker.js";
 import { files } from "./files.js";
 import { MapView } from "./map/MapView.js";
@@ -23,8 +23,10 @@ export const services = {
   socket,
   googleSignIn: fakeGoogleSignIn,
   tokenStore,
+  // Unlike async-storage's localStorage, this lets each tab be another user.
+  settingsStorage: window.sessionStorage,
   offlineCache,
-  location: createSimulatedLocation({ apiUrl, tokenStore, sendLocation }),
+  location: createSimulatedLocation({ apiUrl, tokenStore, sendLocation, permission: locationPermission }),
   push: createFakePush({ socket, permission: notificationPermission }),
   paymentSheet,
   map: { MapView, Marker, Route, Polygon },

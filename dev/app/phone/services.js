@@ -8,6 +8,7 @@ import { createOfflineCache } from "@kawo/mobile/services/offlineCache.js";
 import { createPaymentSheet } from "@kawo/mobile/services/paymentSheet.js";
 import { createSocket } from "@kawo/mobile/services/socket.js";
 import { tokenStore } from "@kawo/mobile/services/tokenStore.js";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { consoleCrashReporter } from "../consoleCrashReporter.js";
 import { fakeGoogleSignIn } from "../fakeGoogleSignIn.js";
@@ -25,6 +26,7 @@ export const services = {
   socket,
   googleSignIn: fakeGoogleSignIn,
   tokenStore,
+  settingsStorage: AsyncStorage,
   offlineCache: createOfflineCache(),
   location: isLocationSimulated
     ? createSimulatedLocation({ apiUrl, tokenStore, sendLocation })

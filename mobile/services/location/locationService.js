@@ -2,7 +2,6 @@ import { LOCATION_INTERVAL_MS } from "@kawo/domain";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 import { colors } from "../../constants/theme.js";
-import { createEmitter } from "../emitter.js";
 import { getCurrentPosition } from "./getCurrentPosition.js";
 import { requestPermission } from "./requestPermission.js";
 import { waitForForeground } from "./waitForForeground.js";
@@ -29,7 +28,6 @@ const TRACKING_OPTIONS = {
 
 /** Call at module scope: the system can run the task that this defines with no UI mounted. */
 export function createLocationService({ sendLocation }) {
-  const locationEmitter = createEmitter();
   let lastSentTimestamp = -Infinity;
   // Incremented by each start and stop, so that an asynchronous step can detect that it has been superseded.
   let trackingVersion = 0;
@@ -57,7 +55,6 @@ export function createLocationService({ sendLocation }) {
 
     const version = trackingVersion;
     const location = toLocationUpdate(position);
-    locationEmitter.emit(location);
     const { isOnJob } = await sendLocation(location);
     if (!isOnJob && version === trackingVersion) await stopTracking();
   }
@@ -68,7 +65,7 @@ export function createLocationService({ sendLocation }) {
     if (latestPosition) await handlePosition(latestPosition);
   });
 
-  return { requestPermission, getCurrentPosition, startTracking, stopTracking, onLocation: locationEmitter.subscribe };
+  return { requestPermission, getCurrentPosition, startTracking, stopTracking };
 }
 
 function toLocationUpdate({ coords, timestamp }) {

@@ -1,0 +1,5 @@
+export { FormField } from "./FormField.js";
+export { IntegerField, MoneyField } from "./NumberFields.js";
+export { ReasonSheet } from "./ReasonSheet.js";
+export { FieldError, TextField } from "./TextField.js";
+export { useSchemaForm } from "./useSchemaForm.js";

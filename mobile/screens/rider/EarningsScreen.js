@@ -1,0 +1,75 @@
+import { formatNaira } from "@kawo/domain";
+import { useState } from "react";
+import { EmptyState, Header, QueryContent, QueryList, Screen } from "../../components/layout/index.js";
+import { PastOrderRow } from "../../components/orders/PastOrderRow.js";
+import { CashLimitBanner } from "../../components/rider/CashLimitBanner.js";
+import { AmountRow, BarChart, Card, Column, Divider, SectionTitle, Text } from "../../components/ui/index.js";
+import { useEarnings, usePastJobs } from "../../hooks/rider/useEarnings.js";
+import { formatDay, formatLagosTime, formatQuantity } from "../../utils/format.js";
+
+export function EarningsScreen() {
+  const earningsQuery = useEarnings();
+  const jobsQuery = usePastJobs();
+  const refetch = () => Promise.all([earningsQuery.refetch(), jobsQuery.refetch()]);
+
+  return (
+    <Screen header={<Header title="Earnings" />}>
+      <QueryContent query={earningsQuery}>
+        {(earnings) => (
+          <QueryList
+            query={{ ...jobsQuery, refetch }}
+            intro={
+              <>
+                <DailyEarnings days={earnings.days} />
+                <Balance {...earnings} />
+                <SectionTitle>Past jobs</SectionTitle>
+              </>
+            }
+            isGrouped
+            renderRow={(job) => <PastOrderRow order={job} title={job.vendor.name} amountKobo={job.earnedKobo} />}
+            emptyState={
+              <EmptyState icon="motorbike" title="No jobs yet" message="Go online in Jobs to get your first offer." />
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function DailyEarnings({ days }) {
+  const [selectedIndex, setSelectedIndex] = useState(days.length - 1);
+  const selectedDay = days[selectedIndex];
+  const bars = days.map(({ day, earningsKobo }) => ({
+    label: formatLagosTime(day, "EEE"),
+    value: earningsKobo,
+    description: `${formatDay(day)}: ${formatNaira(earningsKobo)}`,
+  }));
+
+  return (
+    <Card>
+      <Column>
+        <Text variant="caption">
+          {formatDay(selectedDay.day)} · {formatQuantity(selectedDay.jobCount, "job")}
+        </Text>
+        <Text variant="display">{formatNaira(selectedDay.earningsKobo)}</Text>
+      </Column>
+      <BarChart bars={bars} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
+    </Card>
+  );
+}
+
+function Balance({ balanceKobo, cashHeldKobo }) {
+  const netKobo = balanceKobo - cashHeldKobo;
+  return (
+    <Card>
+      <Column gap="xs">
+        <AmountRow label="Unpaid earnings" amountKobo={balanceKobo} />
+        <AmountRow label="Cash you hold" amountKobo={cashHeldKobo} />
+      </Column>
+      <Divider />
+      <AmountRow label={netKobo < 0 ? "You owe Kawo" : "Kawo owes you"} amountKobo={Math.abs(netKobo)} isTotal />
+      <CashLimitBanner cashHeldKobo={cashHeldKobo} />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { formatPhoneNumber } from "@kawo/domain";
+import { RoleSwitcher } from "../../components/account/RoleSwitcher.js";
+import { Header, Screen, ScrollContent } from "../../components/layout/index.js";
+import { CardList, IconButton, IconCircle, ListRow } from "../../components/ui/index.js";
+import { useDialog } from "../../context/DialogContext.js";
+import { useSignOut, useUser } from "../../hooks/shared/useAccount.js";
+
+export function AccountScreen({ navigation }) {
+  const user = useUser();
+  const dialog = useDialog();
+  const signOut = useSignOut();
+  const openScreen = (name) => () => navigation.navigate(name);
+
+  async function confirmSignOut() {
+    const message = "Your cart and the orders saved on this phone will be cleared.";
+    if (await dialog.confirm({ title: "Sign out?", message, confirmLabel: "Sign out", isDestructive: true })) signOut();
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={user.name}
+          subtitle={formatPhoneNumber(user.phone)}
+          leading={<IconCircle icon="account" tone="solid" size={52} />}
+          trailing={
+            <IconButton icon="pencil-outline" tone="dark" label="Edit profile" onPress={openScreen("Profile")} />
+          }
+        />
+      }
+    >
+      <ScrollContent>
+        {user.roles.length > 1 && <RoleSwitcher />}
+        <CardList>
+          {user.activeRole === "customer" && (
+            <ListRow icon="map-marker-outline" title="Addresses" onPress={openScreen("Addresses")} />
+          )}
+          {user.activeRole === "rider" && (
+            <ListRow
+              icon="battery-alert-variant-outline"
+              title="Battery settings"
+              onPress={openScreen("BatteryHelp")}
+            />
+          )}
+          <ListRow icon="information-outline" title="About Kawo" onPress={openScreen("About")} />
+        </CardList>
+        <CardList>
+          <ListRow icon="logout" tone="control" title="Sign out" onPress={confirmSignOut} />
+        </CardList>
+      </ScrollContent>
+    </Screen>
+  );
+}
