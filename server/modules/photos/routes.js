@@ -1,12 +1,28 @@
 import * as z from "zod";
 import { createNotFoundError } from "../../http/errors.js";
 import { idParamsSchema } from "../../http/schemas.js";
+import { savePhoto } from "./savePhoto.js";
+import { registerUploadRoute } from "./uploads.js";
 
 const IMAGE_COLUMNS = { list: "listImage", detail: "detailImage" };
 // Image requests carry no session, and many customers share a carrier's IP address.
 const MAX_IMAGE_REQUESTS_PER_MINUTE = 20_000;
+const MAX_UPLOADS_PER_MINUTE = 30;
 
 export function registerPhotoRoutes(app, context) {
+  registerUploadRoute(app, "/vendor/photos", {
+    config: { access: "vendorStaff", rateLimit: { max: MAX_UPLOADS_PER_MINUTE } },
+    schema: {
+      summary: "Upload a JPEG, PNG or WebP photo for an item or the logo",
+      response: { 200: z.object({ id: z.string(), photoUrl: z.string() }) },
+    },
+    tooLargeMessage: "This photo is larger than 5 MB. Choose a smaller one.",
+    handler: async ({ user }, imageBytes) => {
+      const id = await savePhoto(context, { vendorId: user.vendorId, imageBytes });
+      return { id, photoUrl: `/photos/${id}` };
+    },
+  });
+
   app.get("/photos/:id/:size", {
     config: { access: "public", rateLimit: { max: MAX_IMAGE_REQUESTS_PER_MINUTE } },
     schema: {

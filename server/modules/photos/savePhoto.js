@@ -28,9 +28,10 @@ export async function savePhoto({ database, clock }, { vendorId, imageBytes }) {
     encodeImage(imageBytes, { width: LIST_SIZE_PIXELS, height: LIST_SIZE_PIXELS, fit: "cover" }),
     encodeImage(imageBytes, { width: DETAIL_SIZE_PIXELS, height: DETAIL_SIZE_PIXELS, fit: "inside" }),
   ]);
+  const now = clock.now();
   const { id } = await database
     .insertInto("photos")
-    .values({ vendorId, listImage, detailImage, createdAt: clock.now() })
+    .values({ vendorId, listImage, detailImage, createdAt: now, unusedSince: now })
     .returning("id")
     .executeTakeFirstOrThrow();
   return id;
