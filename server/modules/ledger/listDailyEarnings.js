@@ -1,28 +1,45 @@
 import { TIME_ZONE, toLagosTime } from "@kawo/domain";
+import { addDays } from "date-fns/addDays";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { subDays } from "date-fns/subDays";
 import { sql } from "kysely";
 
 const DAY_COUNT = 7;
 
-/** Lists a rider's pay for each of the last seven Lagos days, oldest first. */
-export async function listDailyEarnings({ database, clock }, riderId) {
-  const today = toLagosTime(clock.now());
-  const days = eachDayOfInterval({ start: subDays(today, DAY_COUNT - 1), end: today }).map((day) => new Date(day));
-  const totals = await database
+/** Returns the starts of seven Lagos days, oldest first. With `weekOffset` 0 the last is today; 1 is a week earlier. */
+export function listWeekDays(now, weekOffset = 0) {
+  const lastDay = subDays(toLagosTime(now), weekOffset * DAY_COUNT);
+  return eachDayOfInterval({ start: subDays(lastDay, DAY_COUNT - 1), end: lastDay }).map((day) => new Date(day));
+}
+
+/** Selects a partner's ledger entries of one `account` and `kind` that were posted during `days`. */
+export function selectEntriesDuringDays(database, { partnerId, account, kind, days }) {
+  return database
     .selectFrom("ledgerEntries")
+    .where((eb) => eb.and({ partnerId, account, kind }))
+    .where("createdAt", ">=", days[0])
+    .where("createdAt", "<", new Date(addDays(toLagosTime(days.at(-1)), 1)));
+}
+
+/** Returns `{ day, entryCount, creditKobo }` for each of `filter.days`. See `selectEntriesDuringDays`. */
+export async function sumCreditsByDay({ database }, filter) {
+  const totals = await selectEntriesDuringDays(database, filter)
     .select([
       sql`date_trunc('day', created_at, ${TIME_ZONE})`.as("day"),
-      sql`count(*)`.as("jobCount"),
-      sql`-sum(amount_kobo)`.as("earningsKobo"),
+      sql`count(*)`.as("entryCount"),
+      sql`-sum(amount_kobo)`.as("creditKobo"),
     ])
-    .where("partnerId", "=", riderId)
-    .where("account", "=", "rider_payable")
-    .where("kind", "=", "rider_pay")
-    .where("createdAt", ">=", days[0])
     .groupBy("day")
     .execute();
-  return days.map(
-    (day) => totals.find((total) => total.day.getTime() === day.getTime()) ?? { day, jobCount: 0, earningsKobo: 0 },
+  return filter.days.map(
+    (day) => totals.find((total) => total.day.getTime() === day.getTime()) ?? { day, entryCount: 0, creditKobo: 0 },
   );
+}
+
+/** Lists a rider's pay for each of the last seven Lagos days, oldest first. */
+export async function listDailyEarnings(context, riderId) {
+  const days = listWeekDays(context.clock.now());
+  const filter = { partnerId: riderId, account: "rider_payable", kind: "rider_pay", days };
+  const totals = await sumCreditsByDay(context, filter);
+  return totals.map(({ day, entryCount, creditKobo }) => ({ day, jobCount: entryCount, earningsKobo: creditKobo }));
 }

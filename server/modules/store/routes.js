@@ -1,22 +1,12 @@
-import { VENDOR_CATEGORIES } from "@kawo/domain";
+import { openingHoursSchema, storeProfileSchema } from "@kawo/domain";
 import * as z from "zod";
-import { coordinatesSchema, noContentResponse } from "../../http/schemas.js";
+import { noContentResponse } from "../../http/schemas.js";
+import { getSales } from "./getSales.js";
 import { getStore } from "./getStore.js";
+import { salesQuerySchema, salesSchema, storeSchema } from "./schemas.js";
+import { setOpeningHours } from "./setOpeningHours.js";
 import { setStoreOpen } from "./setStoreOpen.js";
-
-const storeSchema = coordinatesSchema.extend({
-  id: z.string(),
-  name: z.string(),
-  category: z.enum(VENDOR_CATEGORIES),
-  logoUrl: z.string().nullable(),
-  prepMinutes: z.int(),
-  status: z.enum(["active", "suspended"]),
-  statusReason: z.string().nullable(),
-  isOpenOverride: z.boolean(),
-  isOpen: z.boolean(),
-  opensAt: z.date().nullable(),
-  isClosedByTimeouts: z.boolean(),
-});
+import { updateStoreProfile } from "./updateStoreProfile.js";
 
 export function registerStoreRoutes(app, context) {
   const config = { access: "vendorStaff" };
@@ -38,5 +28,33 @@ export function registerStoreRoutes(app, context) {
       await setStoreOpen(context, { ...body, vendorId: user.vendorId });
       reply.status(204);
     },
+  });
+
+  app.put("/vendor/store/profile", {
+    config,
+    schema: { summary: "Edit the shop's profile", body: storeProfileSchema, response: noContentResponse },
+    handler: async ({ user, body }, reply) => {
+      await updateStoreProfile(context, { vendorId: user.vendorId, profile: body });
+      reply.status(204);
+    },
+  });
+
+  app.put("/vendor/store/hours", {
+    config,
+    schema: { summary: "Replace the week's opening hours", body: openingHoursSchema, response: noContentResponse },
+    handler: async ({ user, body }, reply) => {
+      await setOpeningHours(context, { ...body, vendorId: user.vendorId });
+      reply.status(204);
+    },
+  });
+
+  app.get("/vendor/store/sales", {
+    config: { access: "vendorOwner" },
+    schema: {
+      summary: "Get the daily sales and best sellers of the seven days that ended weekOffset weeks ago",
+      querystring: salesQuerySchema,
+      response: { 200: salesSchema },
+    },
+    handler: ({ user, query }) => getSales(context, { ...query, vendorId: user.vendorId }),
   });
 }
