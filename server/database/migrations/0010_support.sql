@@ -10,13 +10,16 @@ CREATE TABLE tickets (
   is_system_alert boolean NOT NULL DEFAULT false,
   status text NOT NULL CHECK (status IN ('open', 'waiting', 'resolved')),
   status_changed_at timestamptz NOT NULL,
+  -- The queue's first sort key: 0 while the ticket's order is active, otherwise 1.
+  queue_rank smallint NOT NULL DEFAULT 1 CHECK (queue_rank IN (0, 1)),
   -- Messages that the user has not read.
   unread_count integer NOT NULL DEFAULT 0,
   last_message_at timestamptz NOT NULL,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON tickets (user_id, last_message_at, id);
-CREATE INDEX ON tickets (status, status_changed_at, id);
+CREATE INDEX tickets_queue ON tickets (status, queue_rank, status_changed_at, id) WHERE status <> 'resolved';
+CREATE INDEX tickets_resolved ON tickets (status_changed_at, id) WHERE status = 'resolved';
 CREATE INDEX ON tickets (order_id);
 CREATE UNIQUE INDEX tickets_one_unresolved_per_order ON tickets (user_id, order_id) WHERE status <> 'resolved';
 
@@ -26,6 +29,8 @@ CREATE TABLE messages (
   ticket_id uuid NOT NULL REFERENCES tickets,
   sender_type text NOT NULL CHECK (sender_type IN ('user', 'agent', 'system')),
   sender_id uuid REFERENCES users,
+  -- The request's Idempotency-Key, by which the sender's app recognises a message whose response was lost.
+  client_id text,
   body text NOT NULL,
   created_at timestamptz NOT NULL
 );
@@ -45,3 +50,6 @@ CREATE TABLE audit_entries (
 );
 CREATE INDEX ON audit_entries (order_id, id) WHERE order_id IS NOT NULL;
 CREATE INDEX ON audit_entries (partner_id, id) WHERE partner_id IS NOT NULL;
+CREATE INDEX ON audit_entries (ticket_id, id) WHERE ticket_id IS NOT NULL;
+
+CREATE INDEX refunds_awaiting_support ON refunds (order_id) WHERE status IN ('failed', 'needs_attention');

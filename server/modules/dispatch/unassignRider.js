@@ -7,7 +7,7 @@ import { stopRiderTracking } from "../tracking/deliveryLifecycle.js";
 import { moveRiderToJobEnd } from "./endDispatch.js";
 
 /** Returns a locked order that has not been picked up to dispatch. Its rider is not offered it again. */
-async function unassignRider(transaction, order, { actor, reason }) {
+export async function unassignRider(transaction, order, { actor, reason }) {
   const deadlineAt = calculateOrderDeadline({ ...order, riderId: null }, transaction.clock.now());
   await updateOrder(transaction, order.id, { riderId: null, riderPayKobo: null, deadlineAt });
   await addOrderEvent(transaction, { orderId: order.id, type: "rider_unassigned", actor, note: reason });

@@ -37,9 +37,9 @@ const vendorSchema = z.object({
 
 const customerSchema = z.object({ firstName: z.string() });
 const riderSchema = z.object({ firstName: z.string(), vehicle: z.enum(VEHICLES), plateNumber: z.string() });
-const addressSchema = coordinatesSchema.extend({ line: z.string(), area: z.string(), notes: z.string() });
+export const addressSchema = coordinatesSchema.extend({ line: z.string(), area: z.string(), notes: z.string() });
 
-const refundSchema = z.object({
+export const refundSchema = z.object({
   id: z.string(),
   cause: z.enum(["cancellation", "line_removal", "surplus", "failed_delivery", "support"]),
   amountKobo: z.int(),
@@ -47,7 +47,7 @@ const refundSchema = z.object({
 });
 
 /** What every role sees. It has no delivery code, phone number or customer address. */
-const sharedOrderSchema = z.object({
+export const sharedOrderSchema = z.object({
   id: z.string(),
   number: z.string(),
   status: z.enum([...ACTIVE_ORDER_STATUSES, ...ENDED_ORDER_STATUSES]),

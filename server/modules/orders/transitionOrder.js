@@ -1,4 +1,5 @@
 import { findNextOrderStatus } from "@kawo/domain";
+import { updateQueueRanks } from "../tickets/queueRank.js";
 import { createStatusNotifications } from "./createStatusNotifications.js";
 import { checkActionAllowed } from "./orderActions.js";
 import { calculateOrderDeadline } from "./orderDeadlines.js";
@@ -36,6 +37,7 @@ export async function transitionOrder(transaction, { orderId, actor, action, rea
   });
 
   await addOrderEvent(transaction, { orderId, type: status, actor, note: reason });
+  if (order.endedAt) await updateQueueRanks(transaction, order);
   await publishOrderChange(transaction, order, createStatusNotifications(order, actor));
   return order;
 }

@@ -1,13 +1,13 @@
 import { sql } from "kysely";
 import { notifyUsers } from "../../realtime/notifyUsers.js";
-import { listSupportAgentIds } from "../accounts/userQueries.js";
+import { publishTicketChange } from "./publishTicketChange.js";
 
 /**
- * Appends `message`, which is `{ senderType, senderId?, body }`, and tells the ticket's user and the agents.
+ * Appends `message`, which is `{ senderType, senderId?, clientId?, body }`, and tells the ticket's user and the agents.
  * After an agent's message the ticket waits for the user. After any other it is open.
  */
 export async function addMessage(transaction, ticket, message) {
-  const { database, clock, realtime } = transaction;
+  const { database, clock } = transaction;
   const now = clock.now();
   const status = message.senderType === "agent" ? "waiting" : "open";
   const isFromUser = message.senderType === "user";
@@ -28,8 +28,7 @@ export async function addMessage(transaction, ticket, message) {
     .returning("id")
     .executeTakeFirstOrThrow();
 
-  const agentIds = await listSupportAgentIds(transaction);
-  realtime.emitToUsers([ticket.userId, ...agentIds], "message", { ticketId: ticket.id, messageId: id });
+  await publishTicketChange(transaction, ticket, id);
   if (!isFromUser) {
     const notification = { role: ticket.role, ticketId: ticket.id, title: "Kawo support", body: message.body };
     notifyUsers(transaction, [ticket.userId], notification);

@@ -1,4 +1,5 @@
 import { addMessage } from "./addMessage.js";
+import { getQueueRank } from "./queueRank.js";
 
 /**
  * Alerts support about an order and tells its customer, or its rider when `role` is "rider".
@@ -14,6 +15,7 @@ export async function openSystemTicket(transaction, order, { role = "customer", 
       orderId: order.id,
       subject,
       isSystemAlert: true,
+      queueRank: getQueueRank(order),
       status: "open",
       statusChangedAt: now,
       lastMessageAt: now,

@@ -1,0 +1,73 @@
+import { calculateVendorEarnings } from "@kawo/domain";
+import { sql } from "kysely";
+import { jsonObjectFrom } from "kysely/helpers/postgres";
+import { getOrder } from "../../orders/orderQueries.js";
+import { createLateReasonExpression } from "../../orders/stallRules.js";
+import { isOrderParty } from "../conflictOfInterest.js";
+import { getVoucherLimitKobo } from "../goodwillVouchers.js";
+import { selectSupportTickets } from "../tickets/ticketQueries.js";
+import { listRefundActions, listSupportActions } from "./allowedActions.js";
+
+function selectParty(eb, table, idColumn) {
+  return jsonObjectFrom(eb.selectFrom(table).selectAll().whereRef(`${table}.id`, "=", idColumn));
+}
+
+/** SQL subquery: what the vendor earned on the order, less the refunds that it has borne. */
+function selectVendorRefundLimit(eb) {
+  return eb
+    .selectFrom("ledgerEntries")
+    .select(sql`greatest(-sum(amount_kobo), 0)`.as("limitKobo"))
+    .whereRef("orderId", "=", "orders.id")
+    .where("account", "=", "vendor_payable");
+}
+
+function getSupportFields({ database, clock }, orderId) {
+  return database
+    .selectFrom("orders")
+    .select((eb) => [
+      selectParty(eb, "users", "orders.customerId").as("customer"),
+      selectParty(eb, "users", "orders.riderId").as("rider"),
+      selectParty(eb, "vendors", "orders.vendorId").as("vendor"),
+      selectVendorRefundLimit(eb).as("vendorRefundLimitKobo"),
+      createLateReasonExpression(clock.now()).as("lateReason"),
+    ])
+    .where("id", "=", orderId)
+    .executeTakeFirstOrThrow();
+}
+
+async function getOrderHistory({ database }, orderId) {
+  const listOrderRows = (table) =>
+    database.selectFrom(table).selectAll().where("orderId", "=", orderId).orderBy("createdAt").execute();
+  return {
+    paymentAttempts: await listOrderRows("paymentAttempts"),
+    refunds: await listOrderRows("refunds"),
+    events: await database
+      .selectFrom("orderEvents")
+      .leftJoin("users", "users.id", "orderEvents.actorId")
+      .selectAll("orderEvents")
+      .select("users.name as actorName")
+      .where("orderId", "=", orderId)
+      .orderBy("orderEvents.id")
+      .execute(),
+    tickets: await selectSupportTickets(database).where("orderId", "=", orderId).orderBy("tickets.createdAt").execute(),
+  };
+}
+
+/** Returns an order with its parties, its history, the limits on what support can pay out, and `actor`'s actions. */
+export async function getSupportOrder(context, { orderId, actor }) {
+  const row = await getOrder(context, { orderId, actor });
+  const order = {
+    ...row,
+    ...(await getSupportFields(context, orderId)),
+    ...(await getOrderHistory(context, orderId)),
+    hasConflictOfInterest: isOrderParty(actor, row),
+    vendorEarningsKobo: calculateVendorEarnings(row).earningsKobo,
+    refundLimitKobo: row.paidKobo - row.refundedKobo,
+    voucherLimitKobo: await getVoucherLimitKobo(context, { orderId }),
+  };
+  return {
+    ...order,
+    allowedActions: listSupportActions(order),
+    refunds: order.refunds.map((refund) => ({ ...refund, allowedActions: listRefundActions(order, refund) })),
+  };
+}

@@ -1,0 +1,32 @@
+import { sql } from "kysely";
+import { createSupportAgent } from "../../../test/accountFixtures.js";
+import { createOrderFixture } from "../../../test/orderFixtures.js";
+
+/** Returns an order fixture with an `agent`. By default the order was paid online and is delivered. */
+export async function createSupportFixture(server, options) {
+  const fixture = await createOrderFixture(server, { stage: "delivered", paymentMethod: "online", ...options });
+  return { ...fixture, agent: await createSupportAgent(server) };
+}
+
+/** Sends the agent's action on the fixture's order, and returns the response even when it is a refusal. */
+export function requestOrderAction({ agent, order }, path, body, headers) {
+  return agent.request("POST", `/support/orders/${order.id}/${path}`, { reason: "Agreed by phone", ...body }, headers);
+}
+
+export function getSupportOrder({ agent, order }) {
+  return agent.get(`/support/orders/${order.id}`);
+}
+
+/** Opens a ticket as `user` and returns its id. */
+export async function createTicket(user, fields) {
+  const { ticketId } = await user.post("/tickets", { role: "customer", body: "The rice was missing", ...fields });
+  return ticketId;
+}
+
+export async function grantSupportRole({ database }, user) {
+  await database
+    .updateTable("users")
+    .set({ roles: sql`array_append(roles, 'support')` })
+    .where("id", "=", user.id)
+    .execute();
+}
