@@ -17,6 +17,19 @@ export function createNameKey(name) {
   return name.normalize("NFKC").toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/\s+/g, " ").trim();
 }
 
+/** A name on one line, without the repeated and zero-width spaces that pasted text brings. */
+function createNameSchema(maxLength, emptyMessage) {
+  return z
+    .string()
+    .overwrite((text) => text.normalize().replaceAll("\u200B", "").replace(/\s+/g, " "))
+    .pipe(createRequiredTextSchema(maxLength, emptyMessage));
+}
+
+const descriptionSchema = z
+  .string()
+  .overwrite((text) => text.normalize().replace(/\r\n?/g, "\n"))
+  .pipe(createOptionalTextSchema(500));
+
 function checkOptionGroup({ minCount, maxCount, choices }, context) {
   const addIssue = (path, message) => context.addIssue({ code: "custom", path, message });
   if (minCount > choices.length) addIssue(["minCount"], "Add more choices, or lower this number.");
@@ -32,14 +45,14 @@ function checkOptionGroup({ minCount, maxCount, choices }, context) {
 export const optionGroupSchema = z
   .object({
     id: z.string().optional(),
-    name: createRequiredTextSchema(60, "Name this group, such as Protein."),
+    name: createNameSchema(60, "Name this group, such as Protein."),
     minCount: createIntegerSchema(0, MAX_CHOICE_COUNT),
     maxCount: createIntegerSchema(1, MAX_CHOICE_COUNT),
     choices: z
       .array(
         z.object({
           id: z.string().optional(),
-          name: createRequiredTextSchema(60, "Name this choice."),
+          name: createNameSchema(60, "Name this choice."),
           priceKobo: createAmountSchema(),
         }),
       )
@@ -48,12 +61,12 @@ export const optionGroupSchema = z
   })
   .superRefine(checkOptionGroup);
 
-export const sectionSchema = z.object({ name: createRequiredTextSchema(60, "Enter the section's name.") });
+export const sectionSchema = z.object({ name: createNameSchema(60, "Enter the section's name.") });
 
 export const itemSchema = z.object({
   sectionId: z.uuid("Choose a section."),
-  name: createRequiredTextSchema(120, "Enter the item's name."),
-  description: createOptionalTextSchema(500).default(""),
+  name: createNameSchema(120, "Enter the item's name."),
+  description: descriptionSchema.default(""),
   priceKobo: createAmountSchema({ minKobo: 1_00 }),
   photoId: idSchema.nullable().default(null),
   inStock: z.boolean().default(true),

@@ -1,0 +1,46 @@
+import { formatNaira } from "@kawo/domain";
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { MovableRow } from "../../../../components/catalogue/MovableRow.js";
+import { MoveSheet } from "../../../../components/catalogue/MoveSheet.js";
+import { Header, QueryList, Screen } from "../../../../components/layout/index.js";
+import { Button, Chips } from "../../../../components/ui/index.js";
+import { useHardwareBack } from "../../../../hooks/shared/useHardwareBack.js";
+import { useCatalogueItems, useMoveItem } from "../../../../hooks/vendor/useCatalogueItems.js";
+import { NoItems } from "./NoItems.js";
+
+/** The Catalogue tab while the order of one section's items is being changed. Each move is saved at once. */
+export function ItemArranger({ sections, initialSectionId, onDone }) {
+  const [sectionId, setSectionId] = useState(initialSectionId ?? sections[0]?.id);
+  const [selectedItem, setSelectedItem] = useState(null);
+  const query = useCatalogueItems({ sectionId });
+  const moveItem = useMoveItem();
+  const sectionOptions = sections.map(({ id, name }) => ({ value: id, label: name }));
+  const isFocused = useIsFocused();
+  useHardwareBack(isFocused && onDone);
+
+  return (
+    <Screen
+      header={<Header title="Arrange items" subtitle="Customers see them in this order" />}
+      footer={<Button label="Done" onPress={onDone} />}
+    >
+      <QueryList
+        query={query}
+        isGrouped
+        intro={<Chips isScrollable options={sectionOptions} value={sectionId} onChange={setSectionId} />}
+        renderRow={(item, index) => (
+          <MovableRow
+            entry={item}
+            subtitle={formatNaira(item.priceKobo)}
+            isFirst={index === 0}
+            isLast={index === query.data.rows.length - 1 && !query.hasNextPage}
+            moveMutation={moveItem}
+            onPress={() => setSelectedItem(item)}
+          />
+        )}
+        emptyState={<NoItems filters={{ sectionId }} />}
+      />
+      {selectedItem && <MoveSheet entry={selectedItem} moveMutation={moveItem} onClose={() => setSelectedItem(null)} />}
+    </Screen>
+  );
+}
