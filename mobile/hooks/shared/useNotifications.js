@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import Toast from "react-native-toast-message";
@@ -24,13 +25,15 @@ export function useNotifications(onOpen) {
   const { push } = useServices();
   const queryClient = useQueryClient();
   const token = useSelector((state) => state.session.token);
+  const navigation = useNavigation();
   const openMessage = useEffectEvent(onOpen);
 
   useEffect(() => {
     push.register(token).then((permission) => queryClient.setQueryData(PERMISSION_QUERY_KEY, permission));
-    const unsubscribeFromMessages = push.onMessage((message) =>
-      showToast({ title: message.title, message: message.body, onPress: () => openMessage(message) }),
-    );
+    const unsubscribeFromMessages = push.onMessage((message) => {
+      const isOnScreen = message.ticketId && message.ticketId === navigation.getCurrentRoute()?.params?.ticketId;
+      if (!isOnScreen) showToast({ title: message.title, message: message.body, onPress: () => openMessage(message) });
+    });
     const unsubscribeFromOpens = push.onOpen((message) => openMessage(message));
 
     return () => {
@@ -39,5 +42,5 @@ export function useNotifications(onOpen) {
       push.unregister();
       Toast.hide();
     };
-  }, [push, queryClient, token]);
+  }, [navigation, push, queryClient, token]);
 }

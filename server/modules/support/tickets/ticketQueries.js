@@ -60,6 +60,7 @@ export async function getSupportTicket(context, { ticketId, actor }) {
     .executeTakeFirstOrThrow(() => createNotFoundError("ticket"));
   const ticket = {
     ...row,
+    partnerId: row.role === "rider" ? row.userId : row.userVendorId,
     hasConflictOfInterest: isTicketParty(actor, row),
     voucherLimitKobo: await getVoucherLimitKobo(context, { orderId: row.orderId, ticketId }),
   };

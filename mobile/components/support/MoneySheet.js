@@ -1,0 +1,40 @@
+import { useFormState } from "react-hook-form";
+import { useDialog } from "../../context/DialogContext.js";
+import { FormField } from "../forms/index.js";
+import { Sheet } from "../layout/index.js";
+import { Button } from "../ui/index.js";
+
+/**
+ * A form that moves money: its fields, a reason, and a confirmation before the mutation.
+ * `createConfirmation(values)` returns the dialog's `{ title, message }`.
+ */
+export function MoneySheet({ title, submitLabel, form, mutation, createConfirmation, onClose, children }) {
+  const { control, handleSubmit } = form;
+  const dialog = useDialog();
+  const { isDirty, isSubmitting } = useFormState({ control });
+
+  const submitForm = handleSubmit(async (values) => {
+    const isConfirmed = await dialog.confirm({ ...createConfirmation(values), confirmLabel: "Confirm" });
+    if (isConfirmed) mutation.mutate(values, { onSuccess: onClose });
+  });
+
+  return (
+    <Sheet
+      title={title}
+      isDirty={isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={submitLabel}
+          requiresNetwork
+          disabled={isSubmitting}
+          isPending={mutation.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      {children}
+      <FormField control={control} name="reason" label="Reason" hint="Only support sees this." multiline />
+    </Sheet>
+  );
+}
