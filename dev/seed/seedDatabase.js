@@ -11,6 +11,7 @@ import {
   SIMULATED_RIDERS,
 } from "./demoData.js";
 import { insertAddress, insertRider, insertUser } from "./insertRecords.js";
+import { seedApplications } from "./seedApplications.js";
 import { seedVendor } from "./seedVendor.js";
 
 async function seedRecords(transaction) {
@@ -33,6 +34,7 @@ async function seedRecords(transaction) {
   for (const vendor of readDemoVendors()) {
     await seedVendor(transaction, { ...vendor, owner: await seedUser(vendor.owner) });
   }
+  await seedApplications(transaction, seedUser);
 }
 
 /** Inserts the demo accounts and vendors, unless the database already has a user. */

@@ -1,0 +1,48 @@
+import { partnerTransferSchema, reasonSchema } from "@kawo/domain";
+import { runInTransaction } from "../../database/runInTransaction.js";
+import { runIdempotently } from "../../http/idempotency.js";
+import { idempotencyHeadersSchema, idParamsSchema, noContentResponse } from "../../http/schemas.js";
+import { recordPayout, recordRemittance } from "./recordTransfer.js";
+import { approveApplication, rejectApplication } from "./reviewApplication.js";
+import { reinstatePartner, suspendPartner } from "./suspendPartner.js";
+
+const STATUS_ROUTES = [
+  { path: "approve", run: approveApplication, summary: "Approve an application" },
+  { path: "reject", run: rejectApplication, summary: "Reject an application", body: reasonSchema },
+  { path: "suspend", run: suspendPartner, summary: "Suspend a vendor or rider", body: reasonSchema },
+  { path: "reinstate", run: reinstatePartner, summary: "Lift a suspension", body: reasonSchema },
+];
+
+const TRANSFER_ROUTES = [
+  { path: "payouts", run: recordPayout, summary: "Record a payout to a vendor or rider" },
+  { path: "remittances", run: recordRemittance, summary: "Record cash that a rider paid in" },
+];
+
+const readActionInput = ({ user, params, body }) => ({ ...body, partnerId: params.id, agent: user });
+
+export function registerActionRoutes(app, context) {
+  const config = { access: "support" };
+  const sharedSchema = { params: idParamsSchema, response: noContentResponse };
+
+  for (const { path, run, ...schema } of STATUS_ROUTES) {
+    app.post(`/support/partners/:id/${path}`, {
+      config,
+      schema: { ...sharedSchema, ...schema },
+      handler: async (request, reply) => {
+        await runInTransaction(context, (transaction) => run(transaction, readActionInput(request)));
+        reply.status(204);
+      },
+    });
+  }
+
+  for (const { path, run, summary } of TRANSFER_ROUTES) {
+    app.post(`/support/partners/:id/${path}`, {
+      config,
+      schema: { ...sharedSchema, summary, headers: idempotencyHeadersSchema, body: partnerTransferSchema },
+      handler: async (request, reply) => {
+        await runIdempotently(context, request, (transaction) => run(transaction, readActionInput(request)));
+        reply.status(204);
+      },
+    });
+  }
+}
