@@ -1,0 +1,62 @@
+import { sql } from "kysely";
+
+const ERASED_TEXT = "[erased]";
+
+/**
+ * Lists the columns that people type into. `isOwn` selects the rows that are the user's own words or conversation,
+ * and `isRelated` those in which other people may have written about the user.
+ */
+function listTextColumns({ userId, orderIds, partnerIds }) {
+  const isOnOrder = sql`order_id = any(${orderIds})`;
+  const isOnPartner = sql`vendor_id = any(${partnerIds})`;
+  const isRelatedTicket = sql`(
+    user_id = ${userId} or ${isOnOrder} or user_id in (select id from users where ${isOnPartner})
+  )`;
+  const isOnTicket = sql`ticket_id in (select id from tickets where ${isRelatedTicket})`;
+  const isOnOwnTicket = sql`ticket_id in (select id from tickets where user_id = ${userId})`;
+  const isOwnStatusReason = sql`exists (
+    select from order_events where order_id = orders.id and type = orders.status and actor_id = ${userId}
+  )`;
+  const orders = { table: "orders", isRelated: sql`id = any(${orderIds})` };
+
+  return [
+    { ...orders, column: "deliveryNote", isOwn: sql`customer_id = ${userId}`, erasedValue: "" },
+    { ...orders, column: "statusReason", isOwn: isOwnStatusReason },
+    { table: "orderEvents", column: "note", isRelated: isOnOrder, isOwn: sql`actor_id = ${userId}` },
+    {
+      table: "orderLines",
+      column: "nameSnapshot",
+      isRelated: sql`order_id in (select id from orders where ${isOnPartner})`,
+    },
+    { table: "reviews", column: "comment", isRelated: isOnOrder, isOwn: sql`customer_id = ${userId}`, erasedValue: "" },
+    {
+      table: "messages",
+      column: "body",
+      isRelated: sql`(${isOnTicket} or sender_id = ${userId})`,
+      isOwn: sql`sender_id = ${userId} or (${isOnOwnTicket} and sender_type = 'agent')`,
+    },
+    {
+      table: "auditEntries",
+      column: "reason",
+      isRelated: sql`(${isOnOrder} or ${isOnTicket} or partner_id = any(${partnerIds}) or agent_id = ${userId})`,
+    },
+  ];
+}
+
+/**
+ * Erases what a user wrote, and their details in what others wrote about them. `subject` is
+ * `{ userId, orderIds, partnerIds }`. Unrelated text changes only if it quotes the user's email or phone number,
+ * so that text about a namesake stays intact.
+ */
+export async function eraseFreeText({ database }, subject, { contactPattern, detailPattern }) {
+  for (const { table, column, isRelated, isOwn = sql`false`, erasedValue = ERASED_TEXT } of listTextColumns(subject)) {
+    const redactedText = sql`regexp_replace(${sql.ref(column)}, ${detailPattern}, ${ERASED_TEXT}, 'gi')`;
+    const newText = sql`case when ${isOwn} then ${erasedValue} else ${redactedText} end`;
+    await database
+      .updateTable(table)
+      .set(column, newText)
+      .where((eb) => eb.or([isRelated, eb(column, "~*", contactPattern)]))
+      .where(column, "<>", newText)
+      .execute();
+  }
+}
