@@ -7,9 +7,10 @@ await runCommand(async () => {
   if (!email) throw new Error("Usage: npm run grant:support -- <email>");
 
   const client = await connectClient(readDatabaseUrl(process.env));
+  // Users are keyed by Google's id, so a reassigned address can match two. The newest is its current holder.
   const { rowCount } = await client.query(
     `UPDATE users SET roles = array_append(array_remove(roles, 'support'), 'support'), active_role = 'support'
-     WHERE email = $1`,
+     WHERE id = (SELECT id FROM users WHERE email = $1 ORDER BY created_at DESC LIMIT 1)`,
     [email],
   );
   await client.end();
