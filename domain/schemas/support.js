@@ -2,12 +2,13 @@ import * as z from "zod";
 import { MAX_GOODWILL_VOUCHER_KOBO } from "../loyalty.js";
 import { formatNaira } from "../money.js";
 import { createAmountSchema, createRequiredTextSchema, idSchema, reasonSchema } from "./fields.js";
+import { partnerTransferSchema } from "./partners.js";
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const TICKET_STATUSES = ["open", "waiting", "resolved"];
 export const TICKET_ROLES = ["customer", "vendor", "rider"];
 
-const bankReferenceSchema = createRequiredTextSchema(60, "Enter the reference of the bank transfer.");
+const bankReferenceSchema = partnerTransferSchema.shape.bankReference;
 
 export const ticketMessageSchema = z.object({ body: createRequiredTextSchema(MAX_MESSAGE_LENGTH, "Type a message.") });
 
@@ -32,7 +33,7 @@ export function createRefundSchema({ paymentMethod, refundLimitKobo, vendorRefun
     .extend({
       amountKobo: createAmountSchema({ minKobo: 1, maxKobo: refundLimitKobo }),
       bearer: z.enum(["vendor", "platform"], "Choose who pays for the refund."),
-      bankReference: paymentMethod === "cash" ? bankReferenceSchema : z.string().trim().default(""),
+      bankReference: paymentMethod === "cash" ? bankReferenceSchema : z.literal("").or(bankReferenceSchema).default(""),
     })
     .refine((refund) => refund.bearer !== "vendor" || refund.amountKobo <= vendorRefundLimitKobo, {
       path: ["amountKobo"],

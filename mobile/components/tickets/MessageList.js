@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme.js";
 import { useDiscardConfirmation } from "../../hooks/shared/useDiscardGuard.js";
@@ -11,6 +12,11 @@ export function MessageList({ conversation }) {
   const { query, outbox, senderType, retryMessage, discardMessage } = conversation;
   const confirmDiscard = useDiscardConfirmation();
   const messages = query.data?.rows ?? [];
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    if (outbox.length > 0) listRef.current.scrollToOffset({ offset: 0 });
+  }, [outbox.length]);
 
   async function requestDiscard(message) {
     if (await confirmDiscard()) discardMessage(message);
@@ -31,6 +37,7 @@ export function MessageList({ conversation }) {
 
   return (
     <FlatList
+      ref={listRef}
       inverted
       data={messages}
       renderItem={({ item, index }) => (

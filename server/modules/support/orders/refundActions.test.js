@@ -91,6 +91,12 @@ test("records a cash order's refund as a bank transfer", async ({ server }) => {
   expect(await listRows(server, "refunds")).toMatchObject([{ status: "processed", bankReference: "GTB-20417" }]);
 });
 
+test("refuses to record one bank transfer twice", async ({ server }) => {
+  const fixture = await createSupportFixture(server, { paymentMethod: "cash" });
+  await requestRefund(fixture, { bankReference: "GTB-20417" });
+  expect(await requestRefund(fixture, { bankReference: "gtb-20417" })).toMatchObject({ statusCode: 409 });
+});
+
 test("audits a refund with its agent, amount and reason", async ({ server }) => {
   const fixture = await createSupportFixture(server);
   await requestRefund(fixture);

@@ -1,5 +1,5 @@
-import { formatPhoneNumber } from "@kawo/domain";
 import { useNavigation } from "@react-navigation/native";
+import { formatContact } from "../../../../components/support/formatContact.js";
 import { CardList, ListRow } from "../../../../components/ui/index.js";
 import { ROLE_APPEARANCE } from "../../../../constants/labels.js";
 import { joinDetails } from "../../../../utils/format.js";
@@ -24,6 +24,6 @@ export function Parties({ order: { customer, vendor, rider } }) {
 
 function PartyRow({ role, party, note, onPress }) {
   const { icon, label } = ROLE_APPEARANCE[role];
-  const subtitle = joinDetails(label, party.phone && formatPhoneNumber(party.phone), note);
+  const subtitle = joinDetails(formatContact(label, party.phone), note);
   return <ListRow icon={icon} tone="control" title={party.name} subtitle={subtitle} onPress={onPress} />;
 }

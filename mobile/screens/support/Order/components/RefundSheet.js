@@ -2,7 +2,7 @@ import { createRefundSchema, formatNaira } from "@kawo/domain";
 import { useController } from "react-hook-form";
 import { FieldError, FormField, useSchemaForm } from "../../../../components/forms/index.js";
 import { MoneySheet } from "../../../../components/support/MoneySheet.js";
-import { ChoiceRow, Column, Text } from "../../../../components/ui/index.js";
+import { Banner, ChoiceRow, Column, Text } from "../../../../components/ui/index.js";
 import { useOrderAction } from "../../../../hooks/support/useSupportActions.js";
 import { RefundAmountField } from "./RefundAmountField.js";
 
@@ -23,6 +23,9 @@ export function RefundSheet({ order, onClose }) {
       })}
       onClose={onClose}
     >
+      {order.refundedKobo > 0 && (
+        <Banner tone="info" icon="cash-refund" title={`${formatNaira(order.refundedKobo)} is already refunded`} />
+      )}
       <RefundAmountField control={form.control} label="Amount" limitKobo={order.refundLimitKobo} />
       <BearerField control={form.control} order={order} />
       {order.paymentMethod === "cash" && (

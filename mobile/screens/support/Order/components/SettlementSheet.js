@@ -6,7 +6,7 @@ import { ChoiceRow, Column } from "../../../../components/ui/index.js";
 import { useOrderAction } from "../../../../hooks/support/useSupportActions.js";
 import { RefundAmountField } from "./RefundAmountField.js";
 
-const DEFAULT_VALUES = { isVendorPaid: false, isRiderPaid: false, amountKobo: 0, reason: "" };
+const DEFAULT_VALUES = { isVendorPaid: false, isRiderPaid: false, reason: "" };
 
 function describeDecision(order, { isVendorPaid, isRiderPaid, amountKobo }) {
   const describeShare = (name, shareKobo) => `The ${name} gets ${shareKobo ? formatNaira(shareKobo) : "nothing"}.`;
@@ -21,7 +21,12 @@ function describeDecision(order, { isVendorPaid, isRiderPaid, amountKobo }) {
 
 export function SettlementSheet({ order, onClose }) {
   const settleOrder = useOrderAction(order, "settle", "Order settled");
-  const form = useSchemaForm(createOrderSettlementSchema(order), DEFAULT_VALUES);
+  const isRefundable = order.refundLimitKobo > 0;
+  // The refund starts empty, so that keeping a customer's money takes a typed zero.
+  const form = useSchemaForm(createOrderSettlementSchema(order), {
+    ...DEFAULT_VALUES,
+    amountKobo: isRefundable ? null : 0,
+  });
   const { control } = form;
   return (
     <MoneySheet
@@ -50,7 +55,7 @@ export function SettlementSheet({ order, onClose }) {
           />
         )}
       </Column>
-      {order.refundLimitKobo > 0 && (
+      {isRefundable && (
         <RefundAmountField control={control} label="Refund to the customer" limitKobo={order.refundLimitKobo} />
       )}
     </MoneySheet>

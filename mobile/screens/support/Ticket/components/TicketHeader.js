@@ -1,7 +1,7 @@
-import { formatPhoneNumber } from "@kawo/domain";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { Header } from "../../../../components/layout/index.js";
+import { formatContact } from "../../../../components/support/formatContact.js";
 import { Column, Icon, Text, Touchable } from "../../../../components/ui/index.js";
 import { ORDER_STATUS_BADGES, ROLE_APPEARANCE } from "../../../../constants/labels.js";
 import { colors, radii, sizes, spacing } from "../../../../constants/theme.js";
@@ -16,7 +16,7 @@ export function TicketHeader({ ticket }) {
   return (
     <Header
       title={userName}
-      subtitle={joinDetails(roleLabel, userPhone && formatPhoneNumber(userPhone))}
+      subtitle={formatContact(roleLabel, userPhone)}
       trailing={<ResolveButton ticket={ticket} />}
     >
       {orderId && (
