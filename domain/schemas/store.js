@@ -9,6 +9,7 @@ import {
   pointSchema,
 } from "./fields.js";
 import { prepMinutesSchema, promoCodeSchema } from "./orders.js";
+import { vendorApplicationSchema } from "./partners.js";
 
 const MAX_DELIVERY_FEE_KOBO = 50_000_00;
 const MAX_PROMOTION_USE_COUNT = 1_000_000;
@@ -18,7 +19,7 @@ const optionalMinimumSchema = createAmountSchema()
   .transform((amountKobo) => amountKobo ?? 0);
 
 export const storeProfileSchema = z.object({
-  name: createRequiredTextSchema(80, "Enter your shop's name."),
+  name: vendorApplicationSchema.shape.name,
   phone: phoneNumberSchema,
   prepMinutes: prepMinutesSchema,
   logoId: idSchema.nullable(),

@@ -1,36 +1,59 @@
+import { formatNaira } from "@kawo/domain";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "../../constants/theme.js";
+import { formatDay, formatLagosTime, formatQuantity } from "../../utils/format.js";
+import { Card } from "./Card.js";
 import { Text } from "./Text.js";
 import { Touchable } from "./Touchable.js";
 
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 4;
 
-/** About a week of `bars`, each `{ label, value, description }`. A screen reader says the description. */
-export function BarChart({ bars, selectedIndex, onSelect }) {
-  const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
+/** A card for a week of `days`, each `{ day, count, amountKobo }`. `countNoun` names what `count` counts. */
+export function BarChart({ days, countNoun }) {
+  const [selectedIndex, setSelectedIndex] = useState(days.length - 1);
+  const selectedDay = days[selectedIndex];
+  const maxAmountKobo = Math.max(1, ...days.map((day) => day.amountKobo));
+
   return (
-    <View style={styles.chart}>
-      {bars.map((bar, index) => {
-        const isSelected = index === selectedIndex;
-        const height = Math.max((bar.value / maxValue) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
-        return (
-          <Touchable
-            key={bar.description}
-            role="radio"
-            label={bar.description}
-            aria-checked={isSelected}
-            onPress={() => onSelect(index)}
-            style={styles.column}
-          >
-            <View style={[styles.bar, { height }, isSelected && styles.selectedBar]} />
-            <Text variant="label" numberOfLines={1} adjustsFontSizeToFit color={isSelected ? colors.text : undefined}>
-              {bar.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <Card>
+      <View>
+        <Text variant="caption">
+          {formatDay(selectedDay.day)} · {formatQuantity(selectedDay.count, countNoun)}
+        </Text>
+        <Text variant="display">{formatNaira(selectedDay.amountKobo)}</Text>
+      </View>
+      <View style={styles.chart}>
+        {days.map(({ day, amountKobo }, index) => (
+          <Bar
+            key={day}
+            day={day}
+            amountKobo={amountKobo}
+            height={Math.max((amountKobo / maxAmountKobo) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT)}
+            isSelected={index === selectedIndex}
+            onPress={() => setSelectedIndex(index)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function Bar({ day, amountKobo, height, isSelected, onPress }) {
+  return (
+    <Touchable
+      role="radio"
+      label={`${formatDay(day)}: ${formatNaira(amountKobo)}`}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.column}
+    >
+      <View style={[styles.bar, { height }, isSelected && styles.selectedBar]} />
+      <Text variant="label" numberOfLines={1} adjustsFontSizeToFit color={isSelected ? colors.text : undefined}>
+        {formatLagosTime(day, "EEE")}
+      </Text>
+    </Touchable>
   );
 }
 

@@ -1,11 +1,8 @@
-import { formatNaira } from "@kawo/domain";
-import { useState } from "react";
 import { EmptyState, Header, QueryContent, QueryList, Screen } from "../../components/layout/index.js";
 import { PastOrderRow } from "../../components/orders/PastOrderRow.js";
 import { CashLimitBanner } from "../../components/rider/CashLimitBanner.js";
-import { AmountRow, BarChart, Card, Column, Divider, SectionTitle, Text } from "../../components/ui/index.js";
+import { AmountRow, BarChart, Card, Column, Divider, SectionTitle } from "../../components/ui/index.js";
 import { useEarnings, usePastJobs } from "../../hooks/rider/useEarnings.js";
-import { formatDay, formatLagosTime, formatQuantity } from "../../utils/format.js";
 
 export function EarningsScreen() {
   const earningsQuery = useEarnings();
@@ -38,25 +35,8 @@ export function EarningsScreen() {
 }
 
 function DailyEarnings({ days }) {
-  const [selectedIndex, setSelectedIndex] = useState(days.length - 1);
-  const selectedDay = days[selectedIndex];
-  const bars = days.map(({ day, earningsKobo }) => ({
-    label: formatLagosTime(day, "EEE"),
-    value: earningsKobo,
-    description: `${formatDay(day)}: ${formatNaira(earningsKobo)}`,
-  }));
-
-  return (
-    <Card>
-      <Column>
-        <Text variant="caption">
-          {formatDay(selectedDay.day)} · {formatQuantity(selectedDay.jobCount, "job")}
-        </Text>
-        <Text variant="display">{formatNaira(selectedDay.earningsKobo)}</Text>
-      </Column>
-      <BarChart bars={bars} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
-    </Card>
-  );
+  const chartDays = days.map(({ day, jobCount, earningsKobo }) => ({ day, count: jobCount, amountKobo: earningsKobo }));
+  return <BarChart days={chartDays} countNoun="job" />;
 }
 
 function Balance({ balanceKobo, cashHeldKobo }) {

@@ -97,6 +97,12 @@ test("only one of two concurrent promotions gets a code", async ({ server }) => 
   expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 409]);
 });
 
+test("returns 409 for the 51st unended promotion", async ({ server }) => {
+  const { owner } = await createVendor(server);
+  await Promise.all(Array.from({ length: 50 }, () => requestCreation(owner, { code: null })));
+  expect(await requestCreation(owner)).toMatchObject({ statusCode: 409, body: { code: "too_many_promotions" } });
+});
+
 test("a promotion that reaches maxUseCount is used up", async ({ server }) => {
   const { vendor, owner } = await createPromotionFixture(server, { maxUseCount: 1 });
   await createOrderFixture(server, { vendor, promoCode: "JOLLOF" });

@@ -3,10 +3,12 @@ import { NotificationBanner } from "../../../components/feedback/NotificationBan
 import { EmptyState, Header, QueryList, Screen } from "../../../components/layout/index.js";
 import { SegmentedTabs } from "../../../components/ui/index.js";
 import { VendorOrderCard } from "../../../components/vendor/VendorOrderCard.js";
+import { useSetupSteps } from "../../../hooks/vendor/useSetupSteps.js";
 import { useStore } from "../../../hooks/vendor/useStore.js";
 import { useActiveVendorOrders } from "../../../hooks/vendor/useVendorOrders.js";
 import { ClosedBanner } from "./components/ClosedBanner.js";
 import { OpenToggle } from "./components/OpenToggle.js";
+import { SetupBanner } from "./components/SetupBanner.js";
 
 const QUEUES = [
   {
@@ -34,6 +36,7 @@ const QUEUES = [
 
 export function IncomingOrdersScreen({ navigation }) {
   const store = useStore().data;
+  const setup = useSetupSteps();
   const query = useActiveVendorOrders();
   const [queueName, setQueueName] = useState("new");
   const queue = QUEUES.find(({ value }) => value === queueName);
@@ -56,6 +59,7 @@ export function IncomingOrdersScreen({ navigation }) {
         rows={listOrders(queue)}
         intro={
           <>
+            {setup && <SetupBanner {...setup} />}
             {store && <ClosedBanner store={store} />}
             <NotificationBanner />
           </>

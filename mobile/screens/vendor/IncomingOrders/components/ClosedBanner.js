@@ -15,6 +15,8 @@ export function ClosedBanner({ store }) {
     );
   }
   if (!store.isOpenOverride) return <Banner title="Your shop is closed" message="Switch it on to take orders again." />;
-  const message = store.opensAt ? `Your shop ${formatNextOpening(store.opensAt)}.` : "Set your opening hours in Store.";
+  // A shop without hours gets SetupBanner instead.
+  if (!store.opensAt) return null;
+  const message = `Your shop ${formatNextOpening(store.opensAt)}.`;
   return <Banner icon="clock-outline" title="Outside your opening hours" message={message} />;
 }
