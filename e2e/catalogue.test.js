@@ -94,6 +94,12 @@ test("shows a duplicate name beside its field", async ({ page }) => {
   await expect(getText(page, "Rice already has an item called Ofada rice.")).toBeVisible();
 });
 
+test("saving without a section opens the list of sections", async ({ page }) => {
+  await tapButton(page, "Add item");
+  await tapButton(page, "Save item");
+  await expect(page.getByRole("heading", { name: "Choose a section" })).toBeVisible();
+});
+
 test("asks before discarding an edited item", async ({ page }) => {
   await tapButton(page, "Add item");
   await getField(page, "Name").fill("Zobo");
@@ -145,7 +151,7 @@ test("imports a file after its preview", async ({ page }) => {
   await tapCatalogueMenuEntry(page, "Import a spreadsheet");
   await pickCsvFile(page, "Section;Name;Price\nDrinks;Zobo;₦1,500");
   await tapButton(page, "Import 1 item");
-  await expect(getButton(page, "Zobo ₦1,500.00")).toBeVisible();
+  await expect(getButton(page, "Zobo ₦1,500.00 In stock")).toBeVisible();
 });
 
 test("the preview names an invalid row", async ({ page }) => {

@@ -18,6 +18,9 @@ test("catalogue and sections", async ({ server, openApp }) => {
   await saveScreenshot(page, "vendor-catalogue-menu");
   await tapButton(page, /^Arrange items/);
   await saveScreenshot(page, "vendor-catalogue-arrange");
+  await tapButton(page, /^Party jollof rice/);
+  await saveScreenshot(page, "vendor-catalogue-move");
+  await tapButton(page, "Close");
   await tapButton(page, "Done");
 
   await tapCatalogueMenuEntry(page, "Sections");
@@ -26,7 +29,8 @@ test("catalogue and sections", async ({ server, openApp }) => {
     .first()
     .click();
   await saveScreenshot(page, "vendor-section-actions");
-  await tapButton(page, "Rename");
+  await tapButton(page, "Close");
+  await tapButton(page, "Add section");
   await saveScreenshot(page, "vendor-section-name");
 });
 
@@ -75,5 +79,6 @@ test("empty catalogue", async ({ server, openApp }) => {
 
   await tapButton(page, "Add item");
   await tapButton(page, "Save item");
+  await tapButton(page, "Close");
   await saveScreenshot(page, "vendor-item-errors");
 });

@@ -5,7 +5,6 @@ export async function addCatalogueItem(page, { sectionName, name, price }) {
   await tapButton(page, "Add item");
   await getField(page, "Name").fill(name);
   await getField(page, "Price").fill(String(price));
-  await tapButton(page, /^Section/);
   await tapButton(page, "New section");
   await getField(page, "Section name").fill(sectionName);
   await tapButton(page, "Save section");

@@ -69,7 +69,11 @@ export function CatalogueScreen({ navigation }) {
   return (
     // Search results need the button's space while the keyboard is open.
     <Screen header={header} footer={!query && addButton}>
-      <ItemList filters={query ? { query } : filters} intro={!query && sections.length > 0 && filterChips} />
+      <ItemList
+        key={query}
+        filters={query ? { query } : filters}
+        intro={!query && sections.length > 0 && filterChips}
+      />
       {isMenuOpen && (
         <CatalogueMenu hasItems={hasItems} onArrange={startArranging} onClose={() => setIsMenuOpen(false)} />
       )}

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { MovableRow } from "../../../components/catalogue/MovableRow.js";
-import { MoveSheet } from "../../../components/catalogue/MoveSheet.js";
+import { MoveActions } from "../../../components/catalogue/MoveActions.js";
 import { SectionNameSheet } from "../../../components/catalogue/SectionNameSheet.js";
 import { EmptyState, Header, QueryList, Screen } from "../../../components/layout/index.js";
-import { Button, ListRow } from "../../../components/ui/index.js";
+import { Button, Column, ListRow } from "../../../components/ui/index.js";
 import { useConfirmDeleteSection, useMoveSection, useSections } from "../../../hooks/vendor/useSections.js";
 import { formatQuantity } from "../../../utils/format.js";
 
@@ -13,17 +13,17 @@ export function SectionsScreen() {
   const moveSection = useMoveSection();
   const confirmDeleteSection = useConfirmDeleteSection();
   const [selectedSection, setSelectedSection] = useState();
-  const [isEditingName, setIsEditingName] = useState(false);
+  const [isAdding, setIsAdding] = useState(false);
 
   function closeSheet() {
     setSelectedSection(undefined);
-    setIsEditingName(false);
+    setIsAdding(false);
   }
 
   return (
     <Screen
       header={<Header title="Sections" subtitle="Customers see them in this order" />}
-      footer={<Button icon="plus" label="Add section" onPress={() => setIsEditingName(true)} />}
+      footer={<Button icon="plus" label="Add section" onPress={() => setIsAdding(true)} />}
     >
       <QueryList
         query={query}
@@ -47,18 +47,21 @@ export function SectionsScreen() {
           />
         }
       />
-      {isEditingName && <SectionNameSheet section={selectedSection} onSave={closeSheet} onClose={closeSheet} />}
-      {selectedSection && !isEditingName && (
-        <MoveSheet entry={selectedSection} moveMutation={moveSection} onClose={closeSheet}>
-          <ListRow icon="pencil-outline" title="Rename" onPress={() => setIsEditingName(true)} />
-          <ListRow
-            icon="trash-can-outline"
-            tone="danger"
-            title="Delete section"
-            requiresNetwork
-            onPress={() => confirmDeleteSection(selectedSection, closeSheet)}
-          />
-        </MoveSheet>
+      {isAdding && <SectionNameSheet onSave={closeSheet} onClose={closeSheet} />}
+      {selectedSection && (
+        <SectionNameSheet section={selectedSection} onSave={closeSheet} onClose={closeSheet}>
+          <Column>
+            <MoveActions entry={selectedSection} moveMutation={moveSection} onSuccess={closeSheet} />
+            <ListRow
+              icon="trash-can-outline"
+              tone="danger"
+              title="Delete section"
+              trailing={false}
+              requiresNetwork
+              onPress={() => confirmDeleteSection(selectedSection, closeSheet)}
+            />
+          </Column>
+        </SectionNameSheet>
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { createNameKey } from "@kawo/domain";
 import { checkItemCount, checkSectionCount } from "../catalogueLimits.js";
 import { listItemSummaries } from "../itemQueries.js";
@@ -9,6 +10,17 @@ import { parseRow } from "./parseRow.js";
 const IMPORTED_FIELDS = ["sectionName", "name", "description", "priceKobo", "inStock"];
 const NEW_ITEM_DEFAULTS = { sectionName: "Other items", description: "", inStock: true };
 const TOTAL_LABEL_PATTERN = /^(grand |sub-?)?totals?:?$/i;
+const PARSE_BATCH_SIZE = 500;
+
+/** Parses in batches, so that the server answers other requests during a large file. */
+async function parseRows({ header, rows }) {
+  const parsedRows = [];
+  for (const row of rows) {
+    parsedRows.push(parseRow(row, header));
+    if (parsedRows.length % PARSE_BATCH_SIZE === 0) await yieldToEventLoop();
+  }
+  return parsedRows;
+}
 
 function findNewItemError({ name, sectionName }, hasSectionColumn) {
   if (TOTAL_LABEL_PATTERN.test(name)) return "This looks like a total, not an item. Remove the row.";
@@ -44,7 +56,7 @@ export async function planImport(context, { vendorId, table }) {
   const sections = await listSections(context, vendorId);
   const savedItems = await listItemSummaries(context, vendorId);
 
-  const parsedRows = table.rows.map((row) => parseRow(row, table.header));
+  const parsedRows = await parseRows(table);
   const matchedRows = matchRows(parsedRows, savedItems);
   const mergedRows = mergeRows(matchedRows, { sections, hasSectionColumn: table.header.columns.includes("section") });
   const rows = markNameConflicts(mergedRows, savedItems);

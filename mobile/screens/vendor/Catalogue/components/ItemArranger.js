@@ -2,9 +2,9 @@ import { formatNaira } from "@kawo/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { MovableRow } from "../../../../components/catalogue/MovableRow.js";
-import { MoveSheet } from "../../../../components/catalogue/MoveSheet.js";
-import { Header, QueryList, Screen } from "../../../../components/layout/index.js";
-import { Button, Chips } from "../../../../components/ui/index.js";
+import { MoveActions } from "../../../../components/catalogue/MoveActions.js";
+import { Header, QueryList, Screen, Sheet } from "../../../../components/layout/index.js";
+import { Button, Chips, Column } from "../../../../components/ui/index.js";
 import { useHardwareBack } from "../../../../hooks/shared/useHardwareBack.js";
 import { useCatalogueItems, useMoveItem } from "../../../../hooks/vendor/useCatalogueItems.js";
 import { NoItems } from "./NoItems.js";
@@ -16,6 +16,7 @@ export function ItemArranger({ sections, initialSectionId, onDone }) {
   const query = useCatalogueItems({ sectionId });
   const moveItem = useMoveItem();
   const sectionOptions = sections.map(({ id, name }) => ({ value: id, label: name }));
+  const closeSheet = () => setSelectedItem(null);
   const isFocused = useIsFocused();
   useHardwareBack(isFocused && onDone);
 
@@ -40,7 +41,13 @@ export function ItemArranger({ sections, initialSectionId, onDone }) {
         )}
         emptyState={<NoItems filters={{ sectionId }} />}
       />
-      {selectedItem && <MoveSheet entry={selectedItem} moveMutation={moveItem} onClose={() => setSelectedItem(null)} />}
+      {selectedItem && (
+        <Sheet title={selectedItem.name} onClose={closeSheet}>
+          <Column>
+            <MoveActions entry={selectedItem} moveMutation={moveItem} onSuccess={closeSheet} />
+          </Column>
+        </Sheet>
+      )}
     </Screen>
   );
 }

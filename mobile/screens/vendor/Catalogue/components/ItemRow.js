@@ -16,11 +16,9 @@ export function ItemRow({ item, category, onPress }) {
               {item.name}
             </Text>
             <Text variant="caption">{formatNaira(item.priceKobo)}</Text>
-            {!item.inStock && (
-              <Text variant="label" color={colors.danger}>
-                Out of stock
-              </Text>
-            )}
+            <Text variant="label" color={item.inStock ? colors.success : colors.danger}>
+              {item.inStock ? "In stock" : "Out of stock"}
+            </Text>
           </Column>
         </Row>
       </Touchable>

@@ -24,14 +24,19 @@ export function ImportGuide() {
       <SectionTitle>How it works</SectionTitle>
       <CardList>
         <ListRow
-          icon="numeric-1"
+          icon="table-edit"
           tone="control"
           title="List one item in each row"
           subtitle="Head the columns Name and Price. You can add Section, Description and In stock."
         />
-        <ListRow icon="numeric-2" tone="control" title="Save it as CSV UTF-8" subtitle="Up to 20,000 rows and 5 MB." />
         <ListRow
-          icon="numeric-3"
+          icon="content-save-outline"
+          tone="control"
+          title="Save it as CSV UTF-8"
+          subtitle="Up to 20,000 rows and 5 MB."
+        />
+        <ListRow
+          icon="eye-outline"
           tone="control"
           title="Check the preview"
           subtitle="Nothing changes until you confirm. Photos, options and items that aren't in the file stay as they are."

@@ -31,7 +31,7 @@ export function OptionGroupSheet({ group, onSubmit, onRemove, onClose }) {
         <IntegerField grow control={control} name="minCount" label="Pick at least" />
         <IntegerField grow control={control} name="maxCount" label="Pick at most" />
       </Row>
-      <Text variant="caption">With at least 0, customers can skip this group.</Text>
+      <Text variant="caption">Set “Pick at least” to 0 to make it optional.</Text>
       <ChoiceFields control={control} />
       {group && <Button variant="danger" label="Remove group" onPress={confirmRemove} />}
     </Sheet>

@@ -1,62 +1,66 @@
-import { useState } from "react";
+import { useImperativeHandle, useState } from "react";
 import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import { SectionNameSheet } from "../../../../components/catalogue/SectionNameSheet.js";
 import { FieldError } from "../../../../components/forms/index.js";
 import { QueryContent, Sheet } from "../../../../components/layout/index.js";
-import { Button, CardList, ChoiceRow, Column, ListRow, Text } from "../../../../components/ui/index.js";
+import { CardList, ChoiceRow, Column, IconButton, ListRow, Row } from "../../../../components/ui/index.js";
 import { useSections } from "../../../../hooks/vendor/useSections.js";
 
 export function SectionField({ control }) {
   const { field, fieldState } = useController({ control, name: "sectionId" });
+  const { ref, value: sectionId, onChange } = field;
   const query = useSections();
   const [sheetName, setSheetName] = useState(null);
-  const selectedSection = query.data?.find((section) => section.id === field.value);
+  const selectedSection = query.data?.find((section) => section.id === sectionId);
+  const openSheet = () => setSheetName(query.data?.length === 0 ? "create" : "choose");
   const closeSheet = () => setSheetName(null);
 
+  // The form focuses its first invalid field, so saving without a section asks for one.
+  useImperativeHandle(ref, () => ({ focus: openSheet }));
+
   function selectSection(section) {
-    field.onChange(section.id);
+    onChange(section.id);
     closeSheet();
   }
 
-  function renderChoices(sections) {
-    if (sections.length === 0)
-      return <Text>Sections group your items, such as Soups or Drinks. Add your first one.</Text>;
+  function renderChoice(section) {
     return (
-      <Column role="radiogroup">
-        {sections.map((section) => (
-          <ChoiceRow
-            key={section.id}
-            title={section.name}
-            isChecked={section === selectedSection}
-            onPress={() => selectSection(section)}
-          />
-        ))}
-      </Column>
+      <ChoiceRow
+        key={section.id}
+        title={section.name}
+        isChecked={section.id === sectionId}
+        onPress={() => selectSection(section)}
+      />
     );
   }
 
   return (
     <Column gap="xs">
       <CardList>
-        <ListRow
-          icon="format-list-bulleted"
-          tone={fieldState.error ? "danger" : "primary"}
-          title="Section"
-          subtitle={selectedSection?.name ?? "Not chosen yet"}
-          onPress={() => setSheetName("choose")}
-        />
+        <Row gap="sm">
+          <ListRow
+            title="Section"
+            subtitle={selectedSection?.name ?? "Not chosen yet"}
+            onPress={openSheet}
+            style={styles.selection}
+          />
+          <IconButton icon="plus" tone="primary" label="New section" onPress={() => setSheetName("create")} />
+        </Row>
       </CardList>
       <FieldError message={fieldState.error?.message} />
       {sheetName === "choose" && (
-        <Sheet
-          title="Choose a section"
-          onClose={closeSheet}
-          footer={<Button variant="secondary" icon="plus" label="New section" onPress={() => setSheetName("create")} />}
-        >
-          <QueryContent query={query}>{renderChoices}</QueryContent>
+        <Sheet title="Choose a section" onClose={closeSheet}>
+          <QueryContent query={query}>
+            {(sections) => <Column role="radiogroup">{sections.map(renderChoice)}</Column>}
+          </QueryContent>
         </Sheet>
       )}
       {sheetName === "create" && <SectionNameSheet onSave={selectSection} onClose={closeSheet} />}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  selection: { flex: 1 },
+});
