@@ -50,7 +50,7 @@ await runCommand(async () => {
 
   const apiUrl = `http://127.0.0.1:${API_PORT}`;
   await server.app.listen({ host: config.host, port: API_PORT });
-  await server.startBackgroundWork();
+  server.startBackgroundWork();
   fakePaystack.setWebhookUrl(`${apiUrl}/webhooks/paystack`);
   const stopSimulator = await startSimulator(apiUrl, server.context);
 

@@ -1,3 +1,4 @@
+import { getUserRoom } from "@kawo/server/realtime/createRealtime.js";
 import { createItem, createVendor } from "@kawo/server/test/accountFixtures.js";
 import { createOrderFixture, getOrder } from "@kawo/server/test/orderFixtures.js";
 import { answerDialog, getText, openTab, tapButton } from "./test/actions.js";
@@ -6,14 +7,16 @@ import { expect, test } from "./test/fixtures.js";
 test("an order that arrived while the socket was down appears and sounds the alert", async ({ server, openApp }) => {
   const vendor = await createVendor(server);
   const page = await openApp(vendor.owner);
-  let isSocketBlocked = true;
+  const { sockets } = server.context.realtime.io.sockets;
+  await expect.poll(() => sockets.size).toBe(1);
   await expect(getText(page, "No new orders")).toBeVisible();
-  await page.routeWebSocket(/socket\.io/, (socket) => (isSocketBlocked ? socket.close() : socket.connectToServer()));
-  await page.reload({ waitUntil: "networkidle" });
 
+  // A dead connection receives nothing, and is closed only later.
+  const [socket] = sockets.values();
+  await socket.leave(getUserRoom(vendor.owner.id));
   const { order } = await createOrderFixture(server, { vendor });
   await server.advanceClock({ seconds: 60 });
-  isSocketBlocked = false;
+  socket.conn.close();
 
   await expect(getText(page, `#${order.number}`)).toBeVisible();
   await expect(page.locator("body")).toHaveAttribute("data-alert-sound", "playing");

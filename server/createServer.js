@@ -2,7 +2,6 @@ import { registerAccessControl } from "./http/accessControl.js";
 import { createHttpApp } from "./http/createHttpApp.js";
 import { registerHealthRoute } from "./http/healthRoute.js";
 import { createJobQueue } from "./jobs/createJobQueue.js";
-import { startJobWorkers } from "./jobs/jobWorkers.js";
 import { startPeriodicTasks } from "./jobs/periodicTasks.js";
 import { registerModuleRoutes } from "./modules/routes.js";
 import { createTravelCache } from "./modules/tracking/getTravelEstimates.js";
@@ -34,9 +33,8 @@ export async function createServer({ config, database, services }) {
   const stopSocketHandlers = registerSocketHandlers(realtime.io, context);
 
   let stopPeriodicTasks;
-  async function startBackgroundWork() {
+  function startBackgroundWork() {
     stopPeriodicTasks = startPeriodicTasks(context);
-    await startJobWorkers(context);
   }
 
   // Open sockets would keep the HTTP server from closing.

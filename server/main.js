@@ -5,6 +5,7 @@ import { migrateDatabase } from "./database/migrateDatabase.js";
 import { createGoogleVerifier } from "./integrations/google/createGoogleVerifier.js";
 import { createPaystackClient } from "./integrations/paystack/createPaystackClient.js";
 import { createRouter } from "./integrations/valhalla/createRouter.js";
+import { runServer } from "./runServer.js";
 import { runCommand } from "./scripts/runCommand.js";
 import { systemClock } from "./systemClock.js";
 
@@ -19,14 +20,5 @@ await runCommand(async () => {
 
   await migrateDatabase(config.databaseUrl);
   const database = createDatabase(config.databaseUrl);
-  const server = await createServer({ config, database, services });
-  await server.app.listen({ host: config.host, port: config.port });
-  await server.startBackgroundWork();
-
-  for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.once(signal, async () => {
-      await server.app.close();
-      await database.destroy();
-    });
-  }
+  await runServer(await createServer({ config, database, services }));
 });

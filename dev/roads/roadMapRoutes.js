@@ -32,12 +32,16 @@ function decodeRoads(tileBuffer) {
 export function registerRoadMapRoutes(app, { tilesDirectory }) {
   const actor = createActor(tilesDirectory);
 
-  app.get("/roads/:z/:x/:y", { config: { access: "public", rateLimit: false } }, async ({ params }, reply) => {
-    const tile = { z: Number(params.z), x: Number(params.x), y: Number(params.y) };
-    if (!isValidTile(tile)) {
-      const message = `z must be an integer from ${MIN_ZOOM} to ${MAX_ZOOM}, and x and y integers from 0 to 2^z - 1`;
-      return reply.code(400).send({ code: "invalid_tile", message });
-    }
-    return decodeRoads(await actor.tile({ tile }));
-  });
+  app.get(
+    "/roads/:z/:x/:y",
+    { config: { access: "public", rateLimit: false }, schema: { hide: true } },
+    async ({ params }, reply) => {
+      const tile = { z: Number(params.z), x: Number(params.x), y: Number(params.y) };
+      if (!isValidTile(tile)) {
+        const message = `z must be an integer from ${MIN_ZOOM} to ${MAX_ZOOM}, and x and y integers from 0 to 2^z - 1`;
+        return reply.code(400).send({ code: "invalid_tile", message });
+      }
+      return decodeRoads(await actor.tile({ tile }));
+    },
+  );
 }

@@ -10,17 +10,16 @@ const CREATE_SCHEMA_SQL = `
     user_id TEXT NOT NULL,
     key TEXT NOT NULL,
     value TEXT NOT NULL,
-    updated_at INTEGER NOT NULL,
     UNIQUE (user_id, key)
   );`;
-const SELECT_SQL = "SELECT key, value, updated_at FROM cache_entries WHERE user_id = ? ORDER BY write_sequence";
+const SELECT_SQL = "SELECT key, value FROM cache_entries WHERE user_id = ? ORDER BY write_sequence";
 // REPLACE inserts a new row, so a rewritten entry takes the highest write_sequence.
-const WRITE_SQL = "REPLACE INTO cache_entries (user_id, key, value, updated_at) VALUES (?, ?, ?, ?)";
+const WRITE_SQL = "REPLACE INTO cache_entries (user_id, key, value) VALUES (?, ?, ?)";
 const EVICT_SQL = `
   DELETE FROM cache_entries
   WHERE write_sequence NOT IN (SELECT write_sequence FROM cache_entries ORDER BY write_sequence DESC LIMIT ?)`;
 
-/** Stores JSON values by user and key. An entry's `updatedAt` is in epoch milliseconds. */
+/** Stores JSON values by user and key. */
 export function createOfflineCache() {
   let database = null;
   let queueTail = Promise.resolve();
@@ -38,11 +37,11 @@ export function createOfflineCache() {
   return {
     async readEntries(userId) {
       const rows = await enqueueOperation(() => database.getAllAsync(SELECT_SQL, [userId]));
-      return rows.map((row) => ({ key: row.key, value: JSON.parse(row.value), updatedAt: row.updated_at }));
+      return rows.map((row) => ({ key: row.key, value: JSON.parse(row.value) }));
     },
     async writeEntry(userId, key, value) {
       await enqueueOperation(async () => {
-        await database.runAsync(WRITE_SQL, [userId, key, JSON.stringify(value), Date.now()]);
+        await database.runAsync(WRITE_SQL, [userId, key, JSON.stringify(value)]);
         await database.runAsync(EVICT_SQL, [MAX_ENTRY_COUNT]);
       });
     },

@@ -11,3 +11,4 @@ jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePick
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker", () => ({}));
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () => ({}));
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));

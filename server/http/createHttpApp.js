@@ -19,8 +19,18 @@ const logSerializers = {
 
 const openApiDocument = {
   info: { title: "Kawo API", version: "1.0.0" },
-  components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
+  components: {
+    securitySchemes: { session: { type: "http", scheme: "bearer" }, pbx: { type: "http", scheme: "basic" } },
+  },
 };
+
+/** Converts a route's zod schemas for the OpenAPI document, and adds its access rule. */
+function describeRoute(document) {
+  const { schema, url } = jsonSchemaTransform(document);
+  const { access } = document.route.config;
+  const security = { public: [], pbx: [{ pbx: [] }] }[access] ?? [{ session: [] }];
+  return { url, schema: { ...schema, security, "x-access": access } };
+}
 
 /** Creates the Fastify instance with its plugins and no routes. */
 export async function createHttpApp(config, clock) {
@@ -36,14 +46,16 @@ export async function createHttpApp(config, clock) {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(createNotFoundError("page"), request, reply));
 
-  // The app counts down to deadlines in server time, because a phone's clock can be wrong.
   app.addHook("onSend", async (request, reply) => {
+    // The app counts down to deadlines in server time, because a phone's clock can be wrong.
     reply.header("x-server-time", clock.now().getTime());
+    // A connection that is kept alive after its last response would hold up a shutdown.
+    if (!app.server.listening) reply.header("connection", "close");
   });
 
   await app.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
   await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
-  await app.register(swagger, { openapi: openApiDocument, transform: jsonSchemaTransform });
+  await app.register(swagger, { openapi: openApiDocument, transform: describeRoute });
   await app.register(rateLimit, {
     max: config.rateLimitPerMinute,
     timeWindow: MINUTE_MS,

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@kawo/domain";
 import { deleteOldIdempotencyKeys } from "../http/idempotency.js";
 import { deleteExpiredSessions } from "../modules/accounts/sessions.js";
+import { completeDeletionRequests } from "../modules/deletion/completeDeletionRequests.js";
 import { expireRiderOffers } from "../modules/dispatch/expireRiderOffers.js";
 import { PRESENCE_REFRESH_INTERVAL_MS, refreshRiderPresence } from "../modules/dispatch/riderPresence.js";
 import { runDispatchRound } from "../modules/dispatch/runDispatchRound.js";
@@ -11,8 +12,10 @@ import { reportStalledOrders } from "../modules/orders/reportStalledOrders.js";
 import { cancelUnpaidOrders } from "../modules/payments/cancelUnpaidOrders.js";
 import { verifyDueAttempts } from "../modules/payments/verifyPayments.js";
 import { verifyDueRefunds } from "../modules/payments/verifyRefunds.js";
+import { deleteUnusedPhotos } from "../modules/photos/deleteUnusedPhotos.js";
 import { deleteOldRiderLocations } from "../modules/tracking/recordRiderLocation.js";
 import { refreshDueDeliveries } from "../modules/tracking/refreshDelivery.js";
+import { runQueuedJobs } from "./runQueuedJobs.js";
 
 /** Every server process runs every task. Row locks and unique indexes make each effect happen once. */
 export const PERIODIC_TASKS = [
@@ -30,6 +33,8 @@ export const PERIODIC_TASKS = [
   { run: deleteExpiredSessions, intervalMs: MINUTE_MS },
   { run: deleteOldIdempotencyKeys, intervalMs: HOUR_MS },
   { run: deleteOldRiderLocations, intervalMs: HOUR_MS },
+  { run: deleteUnusedPhotos, intervalMs: HOUR_MS },
+  { run: completeDeletionRequests, intervalMs: MINUTE_MS },
 ];
 
 function startTask(context, { run, intervalMs }) {
@@ -50,8 +55,9 @@ function startTask(context, { run, intervalMs }) {
   };
 }
 
-/** Returns a function that stops the tasks and waits for the running ones. */
+/** Starts the tasks and the job queue's worker. Returns a function that stops them and waits for the running ones. */
 export function startPeriodicTasks(context) {
-  const stopFunctions = PERIODIC_TASKS.map((task) => startTask(context, task));
+  const tasks = [...PERIODIC_TASKS, { run: runQueuedJobs, intervalMs: 2 * SECOND_MS }];
+  const stopFunctions = tasks.map((task) => startTask(context, task));
   return () => Promise.all(stopFunctions.map((stopTask) => stopTask()));
 }

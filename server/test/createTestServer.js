@@ -7,9 +7,16 @@ import { add } from "date-fns/add";
 import { sql } from "kysely";
 import { readServerConfig } from "../config.js";
 import { createDatabase } from "../database/createDatabase.js";
-import { JOB_HANDLERS, runJob } from "../jobs/jobWorkers.js";
 import { PERIODIC_TASKS } from "../jobs/periodicTasks.js";
+import { runQueuedJobs } from "../jobs/runQueuedJobs.js";
 import { createTestClock } from "./createTestClock.js";
+
+/** Creates an empty, migrated database and returns its name. */
+export async function copyTemplateDatabase() {
+  const databaseName = `${process.env.TEMPLATE_DATABASE_NAME}_${randomUUID().slice(0, 8)}`;
+  await createDatabaseIfMissing(databaseName, process.env.TEMPLATE_DATABASE_NAME);
+  return databaseName;
+}
 
 async function truncateTables(database) {
   const { rows } = await sql`
@@ -25,9 +32,7 @@ async function truncateTables(database) {
  * `environment` overrides settings, and `registerRoutes(app)` adds routes.
  */
 export async function createTestServer({ environment, isRealTime = false, registerRoutes } = {}) {
-  const databaseName = `${process.env.TEMPLATE_DATABASE_NAME}_${randomUUID().slice(0, 8)}`;
-  await createDatabaseIfMissing(databaseName, process.env.TEMPLATE_DATABASE_NAME);
-
+  const databaseName = await copyTemplateDatabase();
   const config = readServerConfig({
     DATABASE_URL: getDatabaseUrl(databaseName),
     LOG_LEVEL: "error",
@@ -63,12 +68,7 @@ export async function createTestServer({ environment, isRealTime = false, regist
   };
 
   /** Runs every queued job once, without waiting for retry delays. */
-  server.runQueuedJobs = async () => {
-    for (const queueName of Object.keys(JOB_HANDLERS)) {
-      const jobs = await server.context.jobQueue.fetch(queueName, { batchSize: 100, ignoreStartAfter: true });
-      for (const job of jobs) await runJob(server.context, job);
-    }
-  };
+  server.runQueuedJobs = () => runQueuedJobs(server.context, { batchSize: 100, ignoreStartAfter: true });
 
   server.restart = async () => {
     await server.app.close();

@@ -5,11 +5,11 @@ export const offlineCache = {
   async readEntries(userId) {
     return readAllEntries()
       .filter((entry) => entry.userId === userId)
-      .map(({ key, value, updatedAt }) => ({ key, value, updatedAt }));
+      .map(({ key, value }) => ({ key, value }));
   },
   async writeEntry(userId, key, value) {
     const otherEntries = readAllEntries().filter((entry) => entry.userId !== userId || entry.key !== key);
-    const entries = [...otherEntries, { userId, key, value, updatedAt: Date.now() }];
+    const entries = [...otherEntries, { userId, key, value }];
     window.sessionStorage.setItem(STORAGE_KEY, JSON.stringify(entries.slice(-MAX_ENTRY_COUNT)));
   },
   async clear() {

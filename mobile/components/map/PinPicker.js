@@ -12,7 +12,7 @@ const PIN_SIZE = 52;
 
 /**
  * Fills a screen to choose a spot: by search or the phone's location, then by moving the map under a pin.
- * Calls `onConfirm({ lat, lng, area, line })`, where `line` is a suggested address line.
+ * Calls `onConfirm({ lat, lng, area, line })`, where `line` is a suggested address line or empty.
  */
 export function PinPicker({ title, initialPoint = null, onConfirm, onBack }) {
   const [point, setPoint] = useState(initialPoint);
@@ -37,6 +37,13 @@ export function PinPicker({ title, initialPoint = null, onConfirm, onBack }) {
     return (
       <PlaceSearch title={title} nearPoint={point} locateUser={locateUser} onSelect={moveTo} onBack={closeSearch} />
     );
+  }
+
+  function confirmSpot() {
+    const { area } = place.data;
+    const line = searchedLine ?? place.data.line;
+    // An area alone would look like a finished address, and a rider could not find it.
+    onConfirm({ ...point, area, line: line === area ? "" : line });
   }
 
   const overlay = (
@@ -72,11 +79,7 @@ export function PinPicker({ title, initialPoint = null, onConfirm, onBack }) {
           style={styles.area}
         />
       )}
-      <Button
-        label="Confirm this spot"
-        disabled={!place.data}
-        onPress={() => onConfirm({ ...point, area: place.data.area, line: searchedLine ?? place.data.line })}
-      />
+      <Button label="Confirm this spot" disabled={!place.data} onPress={confirmSpot} />
     </MapScreen>
   );
 }

@@ -14,7 +14,15 @@ const PATHS_BY_EVENT = {
   connect: ["/"],
   "account:updated": ["/"],
   "order:new": ["/vendor/orders"],
-  "order:status": ["/orders", "/rewards", "/vendor/orders", "/vendor/store", "/vendor/statement", "/rider"],
+  "order:status": [
+    "/orders",
+    "/rewards",
+    "/vendor/orders",
+    "/vendor/store",
+    "/vendor/statement",
+    "/vendor/promotions",
+    "/rider",
+  ],
   offer: ["/rider/status"],
   message: ["/tickets", "/support/tickets"],
 };

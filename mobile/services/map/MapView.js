@@ -4,6 +4,7 @@ import NativeMapView, { PROVIDER_GOOGLE } from "react-native-maps";
 import { getMapTheme, MapThemeContext } from "./appearance.js";
 import { toCoordinate, toPoint } from "./coordinates.js";
 import { createGoogleMapStyle } from "./createGoogleMapStyle.js";
+import { MapCredit } from "./MapCredit.js";
 import { DEFAULT_CAMERA, FOCUS_MARGIN, useMapFocus } from "./useMapFocus.js";
 
 const EDGE_PADDING = { top: FOCUS_MARGIN, right: FOCUS_MARGIN, bottom: FOCUS_MARGIN, left: FOCUS_MARGIN };
@@ -74,6 +75,7 @@ export function MapView({ style, isDark, focusPoints = [], padding, onPress, onC
       >
         <MapThemeContext value={theme}>{children}</MapThemeContext>
       </NativeMapView>
+      <MapCredit bottom={bottom} color={theme.colors.label} />
     </View>
   );
 }

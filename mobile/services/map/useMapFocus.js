@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef } from "react";
 /** Lagos, shown until there is a focus point. */
 export const DEFAULT_CAMERA = { center: { lat: 6.5095, lng: 3.3711 }, zoom: 12 };
 /** The space, in layout points, that keeps a fitted marker clear of the edges and the overlays. */
-export const FOCUS_MARGIN = 44;
+export const FOCUS_MARGIN = 32;
 
 // About 450 m, which is street zoom for one point or for points that nearly coincide.
 const MIN_SPAN_DEGREES = 0.004;

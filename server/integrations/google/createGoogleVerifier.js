@@ -1,4 +1,5 @@
 import { OAuth2Client } from "google-auth-library";
+import * as z from "zod";
 
 const GOOGLE_CERTIFICATES_URL = "https://www.googleapis.com/oauth2/v1/certs";
 const ISSUERS = ["accounts.google.com", "https://accounts.google.com"];
@@ -19,6 +20,7 @@ export function createGoogleVerifier({ clientIds, certificatesUrl = GOOGLE_CERTI
    * certificates cannot be downloaded.
    */
   async function verifyIdToken(idToken) {
+    if (!z.jwt().safeParse(idToken).success) return null;
     // These are the two steps of client.verifyIdToken, whose errors do not distinguish an outage from a bad token.
     const { certs } = await client.getFederatedSignonCertsAsync();
     // A verification error quotes the token or its claims, so it is discarded.

@@ -1,9 +1,9 @@
-import { fonts, spacing } from "@kawo/mobile/constants/theme.js";
 import { getMapTheme, MapThemeContext } from "@kawo/mobile/services/map/appearance.js";
+import { MapCredit } from "@kawo/mobile/services/map/MapCredit.js";
 import { DEFAULT_CAMERA, FOCUS_MARGIN, useMapFocus } from "@kawo/mobile/services/map/useMapFocus.js";
 import { Map as LeafletMap } from "leaflet";
 import { useCallback, useEffect, useRef, useState } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { createRoadLayer } from "./createRoadLayer.js";
 import { LeafletMapContext } from "./useLayer.js";
 import { useLeafletEvent } from "./useLeafletEvent.js";
@@ -74,7 +74,7 @@ export function MapView({ style, isDark, focusPoints = [], padding, onPress, onC
   return (
     <View style={[styles.container, { backgroundColor: theme.colors.land }, style]} onLayout={handleLayout}>
       <div ref={attachMap} role="application" aria-label="Map" className="leaflet-container" />
-      <Text style={[styles.credit, { bottom, color: theme.colors.label }]}>© OpenStreetMap contributors</Text>
+      <MapCredit bottom={bottom} color={theme.colors.label} />
       {map && (
         <LeafletMapContext value={map}>
           <MapThemeContext value={theme}>{children}</MapThemeContext>
@@ -86,12 +86,4 @@ export function MapView({ style, isDark, focusPoints = [], padding, onPress, onC
 
 const styles = StyleSheet.create({
   container: { overflow: "hidden" },
-  credit: {
-    position: "absolute",
-    right: spacing.md,
-    paddingBottom: spacing.xs,
-    fontFamily: fonts.regular,
-    fontSize: 12,
-    pointerEvents: "none",
-  },
 });

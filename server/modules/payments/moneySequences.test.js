@@ -1,0 +1,104 @@
+import { assert, asyncProperty, array, constantFrom, nat, record } from "fast-check";
+import { expect } from "vitest";
+import { createItem, createSupportAgent, createVendor } from "../../test/accountFixtures.js";
+import { findMoneyViolations, NO_MONEY_VIOLATIONS } from "../../test/moneyInvariants.js";
+import { advanceOrder, createOrderFixture, getOrder } from "../../test/orderFixtures.js";
+import { test } from "../../test/serverTest.js";
+
+const pickAt = (values, number) => values[number % values.length];
+
+async function pay({ server, fixture }, outcome) {
+  const { body } = await fixture.customer.request("POST", `/orders/${fixture.order.id}/pay`);
+  if (body.reference && outcome) await server.fakePaystack.completeCheckout(body.reference, outcome);
+}
+
+async function advanceIfPlaced({ server, fixture }, stage) {
+  const { placedAt, endedAt } = await getOrder(fixture);
+  if (placedAt && !endedAt) await advanceOrder(server, fixture, stage);
+}
+
+function actAs(user, path, body) {
+  return user?.request("POST", path, { reason: "A reason", ...body });
+}
+
+/** Each action may be refused. `number` is a random choice among its possible targets or amounts. */
+const ACTIONS = {
+  openCheckout: (run) => pay(run),
+  pay: (run) => pay(run, "success"),
+  decline: (run) => pay(run, "failed"),
+  async payEarlierCheckout({ server: { fakePaystack } }, number) {
+    const checkout = pickAt(
+      fakePaystack.listTransactions().filter(({ status }) => ["abandoned", "failed"].includes(status)),
+      number,
+    );
+    if (checkout) await fakePaystack.completeCheckout(checkout.reference, "success");
+  },
+  async sendAnyWebhook({ server: { fakePaystack }, webhooks }, number) {
+    webhooks.push(...fakePaystack.takeHeldWebhooks());
+    if (webhooks.length > 0) await fakePaystack.sendWebhook(pickAt(webhooks, number));
+  },
+  submitRefunds: ({ server }) => server.runQueuedJobs(),
+  switchToCash: ({ fixture, orderId }) => actAs(fixture.customer, `/orders/${orderId}/switch-to-cash`),
+  cancel: ({ fixture, orderId }) => actAs(fixture.customer, `/orders/${orderId}/cancel`),
+  reject: ({ fixture, orderId }, number) =>
+    actAs(fixture.vendor.owner, `/vendor/orders/${orderId}/${pickAt(["reject", "cancel"], number)}`),
+  removeLine: ({ fixture, orderId }, number) =>
+    actAs(fixture.vendor.owner, `/vendor/orders/${orderId}/remove-line`, {
+      lineId: pickAt(fixture.order.lines, number).id,
+    }),
+  advance: (run, number) => advanceIfPlaced(run, pickAt(["assigned", "picked_up"], number)),
+  deliver: (run) => advanceIfPlaced(run, "delivered"),
+  failDelivery: ({ fixture, orderId }) => actAs(fixture.rider, `/rider/jobs/${orderId}/fail`),
+  settle: ({ agent, orderId }, number) =>
+    actAs(agent, `/support/orders/${orderId}/settle`, {
+      isVendorPaid: number % 2 === 0,
+      isRiderPaid: true,
+      amountKobo: pickAt([0, 0, 1_000_01], number),
+    }),
+  async refund({ agent, fixture, orderId }, number) {
+    const { paidKobo, refundedKobo } = await getOrder(fixture);
+    await actAs(agent, `/support/orders/${orderId}/refund`, {
+      amountKobo: pickAt([1_234_57, paidKobo - refundedKobo, paidKobo], number),
+      bearer: pickAt(["vendor", "platform"], number),
+      bankReference: `TRF-${refundedKobo}`,
+    });
+  },
+};
+
+function createSteps(actionNames, minLength, maxLength) {
+  return array(record({ name: constantFrom(...actionNames), number: nat(11) }), { minLength, maxLength });
+}
+
+// Three phases, so that most sequences pay and many deliver before they refund.
+const PHASES = [
+  createSteps(["openCheckout", "pay", "decline", "payEarlierCheckout", "sendAnyWebhook", "switchToCash"], 2, 5),
+  createSteps(Object.keys(ACTIONS), 1, 6),
+  createSteps(["advance", "failDelivery", "deliver", "settle", "refund", "payEarlierCheckout"], 3, 8),
+];
+
+async function runSequence(server, steps) {
+  await server.reset();
+  server.fakePaystack.holdWebhooks();
+  const vendor = await createVendor(server);
+  const drink = await createItem(server, vendor, { name: "Zobo", priceKobo: 777_77 });
+  const lines = [vendor.item, drink].map((item) => ({ itemId: item.id, quantity: 1 }));
+  const fixture = await createOrderFixture(server, {
+    vendor,
+    lines,
+    paymentMethod: "online",
+    stage: "pending_payment",
+  });
+  const run = { server, fixture, orderId: fixture.order.id, agent: await createSupportAgent(server), webhooks: [] };
+
+  for (const { name, number } of steps) await ACTIONS[name](run, number);
+  await server.advanceClock({ minutes: 1 });
+  await server.runQueuedJobs();
+}
+
+test("the books agree with Paystack after any sequence of actions", { timeout: 600_000 }, async ({ server }) => {
+  const property = asyncProperty(...PHASES, async (...phases) => {
+    await runSequence(server, phases.flat());
+    expect(await findMoneyViolations(server)).toEqual(NO_MONEY_VIOLATIONS);
+  });
+  await assert(property, { seed: 20270108, numRuns: 100 });
+});
