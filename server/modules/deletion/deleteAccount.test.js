@@ -1,4 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { createTestIdToken } from "@kawo/dev/accounts.js";
+import { insertPromotion } from "@kawo/dev/seed/insertRecords.js";
 import { describe, expect } from "vitest";
 import { createCustomer, createOnlineRider, createUser, createVendor, POINTS } from "../../test/accountFixtures.js";
 import { createTestClient } from "../../test/createTestClient.js";
@@ -144,4 +146,18 @@ test("another customer's note that quotes the deleted user's phone number is red
   await createOrderFixture(server, { stage: "delivered", deliveryNote: "Call Ngozi on 08012345678." });
   await deleteUser(server, await createUser(server, { name: "Ngozi Eze", phone: "+2348012345678" }));
   expect(await listRows(server, "orders")).toMatchObject([{ deliveryNote: "Call [erased] on [erased]." }]);
+});
+
+test("deleting an owner erases their name from a promo code and an option on a past order", async ({ server }) => {
+  const choice = { id: randomUUID(), name: "Adeyemi sauce", priceKobo: 0 };
+  const options = [{ id: randomUUID(), name: "Sauce", minCount: 0, maxCount: 1, choices: [choice] }];
+  const vendor = await createVendor(server, { item: { options } });
+  await insertPromotion(server, { vendorId: vendor.id, code: "ADEYEMI10", type: "percent", value: 10 });
+  const lines = [{ itemId: vendor.item.id, quantity: 1, choiceIds: [choice.id] }];
+  await createOrderFixture(server, { vendor, lines, promoCode: "ADEYEMI10", stage: "delivered" });
+  expect(await findColumnsContaining(server, ["Adeyemi"])).toEqual(
+    expect.arrayContaining(["orders.discount", "order_lines.options"]),
+  );
+  await deleteUser(server, vendor.owner);
+  expect(await findColumnsContaining(server, ["Adeyemi"])).toEqual([]);
 });

@@ -2,6 +2,8 @@ import { sql } from "kysely";
 
 const ERASED_TEXT = "[erased]";
 
+const redactText = (text, pattern) => sql`regexp_replace(${text}, ${pattern}, ${ERASED_TEXT}, 'gi')`;
+
 /**
  * Lists the columns that people type into. `isOwn` selects the rows that are the user's own words or conversation,
  * and `isRelated` those in which other people may have written about the user.
@@ -43,6 +45,28 @@ function listTextColumns({ userId, orderIds, partnerIds }) {
   ];
 }
 
+/** A vendor's orders hold JSON copies of its promo codes and option names, which its owner may have named. */
+async function eraseCatalogueSnapshots(database, { partnerIds }, detailPattern) {
+  const isOnPartner = sql`vendor_id = any(${partnerIds})`;
+  await database
+    .updateTable("orders")
+    .set({ discount: sql`discount || '{"label": "Promo code"}'` })
+    .where(isOnPartner)
+    .where(sql`discount ->> 'source'`, "=", "code")
+    .execute();
+
+  const redactedName = redactText(sql`choice ->> 'name'`, detailPattern);
+  const options = sql`(
+    select jsonb_agg(choice || jsonb_build_object('name', ${redactedName})) from jsonb_array_elements(options) as choice
+  )`;
+  await database
+    .updateTable("orderLines")
+    .set({ options })
+    .where("orderId", "in", database.selectFrom("orders").select("id").where(isOnPartner))
+    .where(sql`options::text`, "~*", detailPattern)
+    .execute();
+}
+
 /**
  * Erases what a user wrote, and their details in what others wrote about them. `subject` is
  * `{ userId, orderIds, partnerIds }`. Unrelated text changes only if it quotes the user's email or phone number,
@@ -50,7 +74,7 @@ function listTextColumns({ userId, orderIds, partnerIds }) {
  */
 export async function eraseFreeText({ database }, subject, { contactPattern, detailPattern }) {
   for (const { table, column, isRelated, isOwn = sql`false`, erasedValue = ERASED_TEXT } of listTextColumns(subject)) {
-    const redactedText = sql`regexp_replace(${sql.ref(column)}, ${detailPattern}, ${ERASED_TEXT}, 'gi')`;
+    const redactedText = redactText(sql.ref(column), detailPattern);
     const newText = sql`case when ${isOwn} then ${erasedValue} else ${redactedText} end`;
     await database
       .updateTable(table)
@@ -59,4 +83,5 @@ export async function eraseFreeText({ database }, subject, { contactPattern, det
       .where(column, "<>", newText)
       .execute();
   }
+  await eraseCatalogueSnapshots(database, subject, detailPattern);
 }
