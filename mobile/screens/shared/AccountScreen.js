@@ -1,7 +1,9 @@
 import { formatPhoneNumber } from "@kawo/domain";
+import { ApplicationRows } from "../../components/account/ApplicationRows.js";
 import { RoleSwitcher } from "../../components/account/RoleSwitcher.js";
 import { Header, Screen, ScrollContent } from "../../components/layout/index.js";
-import { CardList, IconButton, IconCircle, ListRow } from "../../components/ui/index.js";
+import { SupportRow } from "../../components/tickets/SupportRow.js";
+import { Banner, CardList, IconButton, IconCircle, ListRow } from "../../components/ui/index.js";
 import { useDialog } from "../../context/DialogContext.js";
 import { useSignOut, useUser } from "../../hooks/shared/useAccount.js";
 
@@ -30,6 +32,14 @@ export function AccountScreen({ navigation }) {
       }
     >
       <ScrollContent>
+        {user.deletionRequestedAt && (
+          <Banner
+            tone="danger"
+            title="You asked us to delete your data"
+            message="See where your request stands."
+            onPress={openScreen("DataDeletion")}
+          />
+        )}
         {user.roles.length > 1 && <RoleSwitcher />}
         <CardList>
           {user.activeRole === "customer" && (
@@ -42,9 +52,17 @@ export function AccountScreen({ navigation }) {
               onPress={openScreen("BatteryHelp")}
             />
           )}
+          {user.activeRole !== "support" && <SupportRow />}
           <ListRow icon="information-outline" title="About Kawo" onPress={openScreen("About")} />
         </CardList>
+        {!user.deletionRequestedAt && <ApplicationRows />}
         <CardList>
+          <ListRow
+            icon="account-remove-outline"
+            tone="control"
+            title="Delete my data"
+            onPress={openScreen("DataDeletion")}
+          />
           <ListRow icon="logout" tone="control" title="Sign out" onPress={confirmSignOut} />
         </CardList>
       </ScrollContent>

@@ -1,0 +1,38 @@
+import { useSubmitApplication } from "../../hooks/shared/useApplications.js";
+import { FormField } from "../forms/index.js";
+import { Header, Screen, ScrollContent } from "../layout/index.js";
+import { Banner, Button, SectionTitle } from "../ui/index.js";
+import { APPLICATION_TITLES } from "./partnerText.js";
+
+/** The screen of an application `form`: the fields in `children`, followed by the bank account. */
+export function ApplicationForm({ type, form, rejectionReason, onInvalid, children }) {
+  const { control, handleSubmit } = form;
+  const submitApplication = useSubmitApplication(type);
+  const submitForm = handleSubmit((application) => submitApplication.mutate(application), onInvalid);
+
+  return (
+    <Screen
+      header={<Header title={APPLICATION_TITLES[type]} />}
+      footer={
+        <Button label="Send application" requiresNetwork isPending={submitApplication.isPending} onPress={submitForm} />
+      }
+    >
+      <ScrollContent>
+        {rejectionReason && (
+          <Banner tone="danger" title="Not approved. You can apply again." message={rejectionReason} />
+        )}
+        {children}
+        <SectionTitle>Where we pay you</SectionTitle>
+        <FormField control={control} name="bankAccount.bankName" label="Bank" autoCapitalize="words" />
+        <FormField
+          control={control}
+          name="bankAccount.accountNumber"
+          label="Account number"
+          placeholder="10 digits"
+          inputMode="numeric"
+        />
+        <FormField control={control} name="bankAccount.accountName" label="Account name" autoCapitalize="words" />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { formatPhoneNumber, vendorApplicationSchema } from "@kawo/domain";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { FormField, useSchemaForm } from "../../components/forms/index.js";
+import { PinPicker } from "../../components/map/PinPicker.js";
+import { ChoiceField, CodeField, EMPTY_BANK_ACCOUNT } from "../../components/partners/applicationFields.js";
+import { ApplicationForm } from "../../components/partners/ApplicationForm.js";
+import { ApplicationGate } from "../../components/partners/ApplicationGate.js";
+import { CardList, ListRow, SectionTitle } from "../../components/ui/index.js";
+import { CATEGORY_APPEARANCE } from "../../constants/labels.js";
+import { useUser } from "../../hooks/shared/useAccount.js";
+import { useDiscardGuard } from "../../hooks/shared/useDiscardGuard.js";
+
+const NEW_APPLICATION = {
+  name: "",
+  category: "restaurant",
+  addressLine: "",
+  cacNumber: "",
+  licenceNumber: "",
+  bankAccount: EMPTY_BANK_ACCOUNT,
+};
+
+export function VendorApplicationScreen() {
+  return (
+    <ApplicationGate type="vendor" renderForm={(application) => <VendorForm rejectedApplication={application} />} />
+  );
+}
+
+function VendorForm({ rejectedApplication }) {
+  const user = useUser();
+  const phone = formatPhoneNumber(rejectedApplication?.phone ?? user.phone);
+  const form = useSchemaForm(vendorApplicationSchema, { ...NEW_APPLICATION, ...rejectedApplication, phone });
+  const { control, formState, getValues, setValue } = form;
+  const category = useWatch({ control, name: "category" });
+  const [pin, setPin] = useState(rejectedApplication);
+  const [isPinning, setIsPinning] = useState(false);
+  const pinError = formState.errors.lat ?? formState.errors.lng;
+  useDiscardGuard(formState.isDirty);
+
+  function applyPin(newPin) {
+    const values = { lat: newPin.lat, lng: newPin.lng, addressLine: getValues("addressLine") || newPin.line };
+    for (const [name, value] of Object.entries(values)) {
+      setValue(name, value, { shouldDirty: true, shouldValidate: formState.isSubmitted });
+    }
+    setPin(newPin);
+    setIsPinning(false);
+  }
+
+  // The form scrolls to an invalid text field by itself, but not to the pin's row.
+  function showPinError(errors) {
+    if (Object.keys(errors).every((name) => name === "lat" || name === "lng")) setIsPinning(true);
+  }
+
+  if (isPinning) {
+    return (
+      <PinPicker
+        title="Where is your shop?"
+        initialPoint={pin && { lat: pin.lat, lng: pin.lng }}
+        onConfirm={applyPin}
+        onBack={() => setIsPinning(false)}
+      />
+    );
+  }
+
+  return (
+    <ApplicationForm
+      type="vendor"
+      form={form}
+      rejectionReason={rejectedApplication?.statusReason}
+      onInvalid={showPinError}
+    >
+      <SectionTitle>Your shop</SectionTitle>
+      <FormField control={control} name="name" label="Shop name" autoCapitalize="words" />
+      <ChoiceField control={control} name="category" label="Kind of shop" appearances={CATEGORY_APPEARANCE} />
+      <CardList>
+        <ListRow
+          icon="map-marker-outline"
+          tone={pinError ? "danger" : "primary"}
+          title={pin?.area ?? "Place your shop on the map"}
+          subtitle={pinError?.message ?? (pin ? "Move the pin" : "Riders pick up from this spot.")}
+          onPress={() => setIsPinning(true)}
+        />
+      </CardList>
+      <FormField control={control} name="addressLine" label="Shop address" autoComplete="street-address" />
+      <FormField control={control} name="phone" label="Shop phone number" inputMode="tel" autoComplete="tel" />
+      <SectionTitle>Registration</SectionTitle>
+      <CodeField control={control} name="cacNumber" label="CAC number" placeholder="RC 1234567 or BN 1234567" />
+      {category === "pharmacy" && (
+        <CodeField
+          control={control}
+          name="licenceNumber"
+          label="Pharmacy licence number"
+          hint="Pharmacies on Kawo list over-the-counter items only."
+        />
+      )}
+    </ApplicationForm>
+  );
+}
