@@ -56,7 +56,12 @@ export function SettlementSheet({ order, onClose }) {
         )}
       </Column>
       {isRefundable && (
-        <RefundAmountField control={control} label="Refund to the customer" limitKobo={order.refundLimitKobo} />
+        <RefundAmountField
+          control={control}
+          label="Refund to the customer"
+          placeholder="Enter 0 for no refund"
+          limitKobo={order.refundLimitKobo}
+        />
       )}
     </MoneySheet>
   );
