@@ -1,23 +1,23 @@
-import { readFileSync } from "node:fs";
-
-const mobilePackage = JSON.parse(readFileSync("mobile/package.json", "utf8"));
-// dev/app.config.js inherits the mobile app's config plugins.
-const inheritedPlugins = Object.keys(mobilePackage.dependencies);
-
 export default {
-  ignoreBinaries: ["playwright", "jest"],
+  // Installed by the workspaces that the root scripts run them for.
+  ignoreBinaries: ["expo", "jest", "playwright"],
   workspaces: {
     ".": {},
     domain: { includeEntryExports: true, entry: ["*.test.js"] },
-    server: { entry: ["main.js", "scripts/*.js", "**/*.test.js", "test/{globalSetup,serverProcessMain}.js"] },
+    server: { entry: ["scripts/*.js", "**/*.test.js", "test/{globalSetup,serverProcessMain}.js"] },
     mobile: {
-      entry: ["metro.config.js", "scripts/buildMobile.mjs"],
-      // Expo and jest-expo bring these themselves, or do without them.
-      ignoreDependencies: ["expo-updates"],
+      entry: ["metro.config.js"],
+      // React Navigation loads masked-view. Knip assumes that every Expo app uses expo-updates.
+      ignoreDependencies: ["@react-native-masked-view/masked-view", "expo-updates"],
       ignoreUnresolved: ["babel-jest"],
     },
-    dev: { entry: ["main.js", "**/*.test.js"], ignoreDependencies: ["expo-updates", ...inheritedPlugins] },
-    e2e: { entry: ["**/*.{test,screenshots}.js", "test/exportApp.js"] },
+    dev: {
+      // Its config plugins are inherited from the mobile app, which declares them.
+      expo: false,
+      entry: ["app.config.js", "**/*.test.js"],
+      ignoreDependencies: ["@lobehub/fluent-emoji-3d", "expo-dev-client"],
+    },
+    e2e: { entry: ["**/*.{test,screenshots}.js"] },
     bench: { entry: ["*/main.js", "api/baselineServer.js", "**/*.test.js"] },
   },
 };

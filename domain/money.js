@@ -1,4 +1,4 @@
-export const KOBO_PER_NAIRA = 100;
+const KOBO_PER_NAIRA = 100;
 
 const NAIRA_PREFIX_PATTERN = /^(₦|NGN|N)\s*/i;
 // A comma is valid only as a thousands separator, so "1,50" and "1.500" do not match.

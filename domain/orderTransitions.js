@@ -5,7 +5,7 @@ export const MAX_PREP_MINUTES = 90;
 
 export const AWAITING_PICKUP_STATUSES = ["accepted", "preparing", "ready"];
 /** The statuses in which an order can have a rider working on it. */
-export const JOB_STATUSES = [...AWAITING_PICKUP_STATUSES, "picked_up"];
+const JOB_STATUSES = [...AWAITING_PICKUP_STATUSES, "picked_up"];
 export const ACTIVE_ORDER_STATUSES = ["pending_payment", "placed", ...JOB_STATUSES];
 export const ENDED_ORDER_STATUSES = ["delivered", "rejected", "cancelled", "failed_delivery"];
 

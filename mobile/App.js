@@ -39,9 +39,7 @@ export default function App({ services }) {
           <StoreProvider store={store}>
             <StatusBar style="light" />
             <ErrorBoundary onError={services.crashReporter.captureException}>
-              <DialogProvider>
-                <Session />
-              </DialogProvider>
+              <Session />
             </ErrorBoundary>
             <ToastHost />
           </StoreProvider>
@@ -66,10 +64,12 @@ function Session() {
   }, [isReady]);
 
   if (!isReady) return null;
-  // The key gives each session its own client and query cache, so nothing passes from one account to the next.
+  // The key gives each session its own client, query cache and dialogs, so nothing passes from one account to the next.
   return (
     <ApiProvider key={token} token={token}>
-      <RootNavigator />
+      <DialogProvider>
+        <RootNavigator />
+      </DialogProvider>
     </ApiProvider>
   );
 }

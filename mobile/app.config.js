@@ -78,7 +78,14 @@ function createPlugins(getImagePath) {
         androidForegroundServiceIcon: getImagePath("notification-icon.png"),
       },
     ],
-    ["expo-notifications", { icon: getImagePath("notification-icon.png"), color: BRAND_COLOR }],
+    [
+      "expo-notifications",
+      {
+        icon: getImagePath("notification-icon.png"),
+        color: BRAND_COLOR,
+        sounds: [path.join(__dirname, "assets/sounds/alert.wav")],
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: getImagePath("splash.png"), imageWidth: 180, backgroundColor: BRAND_COLOR }],
     [

@@ -4,6 +4,7 @@ import { registerHealthRoute } from "./http/healthRoute.js";
 import { createJobQueue } from "./jobs/createJobQueue.js";
 import { startPeriodicTasks } from "./jobs/periodicTasks.js";
 import { registerModuleRoutes } from "./modules/routes.js";
+import { createDeliveryStore } from "./modules/tracking/createDeliveryStore.js";
 import { createTravelCache } from "./modules/tracking/getTravelEstimates.js";
 import { createRealtime } from "./realtime/createRealtime.js";
 import { registerSocketHandlers } from "./realtime/socketHandlers.js";
@@ -25,6 +26,7 @@ export async function createServer({ config, database, services }) {
     jobQueue,
     realtime,
     travelCache: createTravelCache(),
+    deliveryStore: createDeliveryStore(database),
   };
 
   registerAccessControl(app, context);

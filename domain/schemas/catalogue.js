@@ -12,22 +12,32 @@ export const CSV_TOO_LARGE_MESSAGE = "This file is larger than 5 MB. Split it in
 export const MAX_OPTION_GROUP_COUNT = 10;
 export const MAX_CHOICE_COUNT = 30;
 
+/** `normalize` takes quadratic time on a run of combining marks, so a run is first cut to Unicode's limit of 30. */
+function normalizeText(text, form) {
+  return text.replace(/(\p{M}{30})\p{M}+/gu, "$1").normalize(form);
+}
+
 /** Returns the key under which two catalogue names are the same: it ignores case, spacing and the style of quotes. */
 export function createNameKey(name) {
-  return name.normalize("NFKC").toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/\s+/g, " ").trim();
+  return normalizeText(name, "NFKC")
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\s+/g, " ")
+    .trim();
 }
 
 /** A name on one line, without the repeated and zero-width spaces that pasted text brings. */
 function createNameSchema(maxLength, emptyMessage) {
   return z
     .string()
-    .overwrite((text) => text.normalize().replaceAll("\u200B", "").replace(/\s+/g, " "))
+    .overwrite((text) => normalizeText(text).replaceAll("\u200B", "").replace(/\s+/g, " "))
     .pipe(createRequiredTextSchema(maxLength, emptyMessage));
 }
 
 const descriptionSchema = z
   .string()
-  .overwrite((text) => text.normalize().replace(/\r\n?/g, "\n"))
+  .overwrite((text) => normalizeText(text).replace(/\r\n?/g, "\n"))
   .pipe(createOptionalTextSchema(500));
 
 function checkOptionGroup({ minCount, maxCount, choices }, context) {

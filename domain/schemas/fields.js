@@ -5,7 +5,7 @@ import { normalizePhoneNumber } from "../phoneNumbers.js";
 const MAX_AMOUNT_KOBO = 10_000_000_00;
 const OUTSIDE_NIGERIA_MESSAGE = "Choose a spot in Nigeria.";
 
-export const idSchema = z.uuid();
+export const idSchema = z.guid();
 
 /** Trimmed text that may be empty. */
 export function createOptionalTextSchema(maxLength) {

@@ -6,7 +6,7 @@ export const MAX_LINE_QUANTITY = 99;
 export const DELIVERY_CODE_LENGTH = 4;
 export const MAX_DELIVERY_NOTE_LENGTH = 300;
 export const MAX_PROMO_CODE_LENGTH = 20;
-export const MAX_CART_LINE_COUNT = 100;
+const MAX_CART_LINE_COUNT = 100;
 
 const cartLineSchema = z.object({
   itemId: idSchema,

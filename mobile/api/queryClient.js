@@ -7,25 +7,27 @@ export function createQueryKey(path, params) {
   return params ? [...segments, params] : segments;
 }
 
-async function invalidatePath(queryClient, path) {
+async function invalidatePath(queryClient, path, predicate) {
   const queryKey = createQueryKey(path);
   // Invalidation alone would keep a first request that is in flight, whose response may predate the change.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.cancelQueries({
+    queryKey,
+    predicate: (query) => predicate(query) && query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey, predicate });
 }
 
-export function invalidatePaths(queryClient, paths) {
-  return Promise.all(paths.map((path) => invalidatePath(queryClient, path)));
+/** Refetches the queries under `paths`, or those of them that match `predicate`. */
+export function invalidatePaths(queryClient, paths, predicate = () => true) {
+  return Promise.all(paths.map((path) => invalidatePath(queryClient, path, predicate)));
 }
 
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
       queries: {
+        // Older data is refetched on resume and on reconnect, which covers the socket events missed meanwhile.
         staleTime: 5 * SECOND_MS,
-        // A suspended or disconnected app misses socket events.
-        refetchOnWindowFocus: "always",
-        refetchOnReconnect: "always",
         // A timeout is not retried, because the user has already waited 15 seconds.
         retry: (failureCount, error) => error.code === "unreachable" && failureCount < 2,
       },

@@ -15,18 +15,19 @@ export function useApiMutation({ createRequest, invalidates = [], successMessage
   const api = useApi();
   const dialog = useDialog();
   const queryClient = useQueryClient();
-  // Kept until the server answers, so that a repeated request cannot be applied twice.
-  const idempotencyKeyRef = useRef(null);
+  // A URL keeps its key until the server answers, so that a repeated request cannot be applied twice.
+  const idempotencyKeysRef = useRef({});
 
   async function sendRequest(request) {
-    idempotencyKeyRef.current ??= nanoid();
+    const keysByUrl = idempotencyKeysRef.current;
+    keysByUrl[request.url] ??= nanoid();
     try {
-      const headers = { "Idempotency-Key": idempotencyKeyRef.current, ...request.headers };
+      const headers = { "Idempotency-Key": keysByUrl[request.url], ...request.headers };
       const body = await api.request({ method: "POST", ...request, headers });
-      idempotencyKeyRef.current = null;
+      delete keysByUrl[request.url];
       return body;
     } catch (error) {
-      if (!error.isOutcomeUnknown) idempotencyKeyRef.current = null;
+      if (!error.isOutcomeUnknown) delete keysByUrl[request.url];
       else if (await confirmRetry(error)) return sendRequest(request);
       throw error;
     }

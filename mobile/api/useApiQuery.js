@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useApi } from "../context/ApiContext.js";
 import { createQueryKey } from "./queryClient.js";
 
@@ -11,6 +11,22 @@ export function useApiQuery(path, { params, ...options } = {}) {
   return useQuery({
     queryKey: createQueryKey(path, params),
     queryFn: ({ signal }) => api.get(path, { params, signal }),
+    ...options,
+  });
+}
+
+/** Gets the row `id` of the paged list at `listPath`. Until it loads, and offline, it is the list's own copy. */
+export function useListedRow(listPath, id, options) {
+  const queryClient = useQueryClient();
+  function findListedRow() {
+    const queries = queryClient.getQueriesData({ queryKey: createQueryKey(listPath) });
+    const rows = queries.flatMap(([, data]) => data?.pages?.flatMap((page) => page.rows) ?? []);
+    return rows.find((row) => row.id === id);
+  }
+  return useApiQuery(`${listPath}/${id}`, {
+    initialData: findListedRow,
+    initialDataUpdatedAt: 0,
+    gcTime: 0,
     ...options,
   });
 }

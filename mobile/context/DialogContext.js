@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useId, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import { Dialog } from "../components/feedback/Dialog.js";
 
 const DialogActionsContext = createContext(null);
@@ -12,6 +12,7 @@ export function DialogProvider({ children }) {
   const [actions] = useState(() => {
     function showDialog(options) {
       Keyboard.dismiss();
+      AccessibilityInfo.announceForAccessibility(`${options.title} ${options.message}`);
       return new Promise((resolve) => {
         function onClose(isConfirmed) {
           setDialogs((queue) => queue.filter((dialog) => dialog.onClose !== onClose));
@@ -62,6 +63,12 @@ export function DialogHost({ children }) {
  */
 export function useDialog() {
   return useContext(DialogActionsContext);
+}
+
+/** Returns the function that dismisses the open dialog, or undefined when none is open. */
+export function useDismissDialog() {
+  const { dialog } = useContext(DialogStateContext);
+  return dialog && (() => dialog.onClose(false));
 }
 
 const styles = StyleSheet.create({

@@ -42,6 +42,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tabBar,
     ...shadows.floating,
   },
-  tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: 26, overflow: "hidden" },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    borderRadius: 26,
+    overflow: "hidden",
+  },
   selectedTab: { backgroundColor: colors.activeTab },
 });

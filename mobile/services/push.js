@@ -2,7 +2,9 @@ import * as Notifications from "expo-notifications";
 import { AppState, Platform } from "react-native";
 import { createEmitter } from "./emitter.js";
 
-const CHANNEL_ID = "updates";
+const UPDATES_CHANNEL_ID = "updates";
+const WORK_CHANNEL_ID = "work";
+const ALERT_SOUND = "alert.wav";
 
 /** The PushService: passes on the socket's `notification` events, and shows them while the app is not active. */
 export function createPushService({ socket }) {
@@ -29,7 +31,7 @@ export function createPushService({ socket }) {
       socket.off("notification", handleMessage);
       socket.on("notification", handleMessage);
       // Android 13 shows the permission prompt only once a channel exists.
-      if (Platform.OS === "android") await createChannel();
+      if (Platform.OS === "android") await createChannels();
       return toPermissionStatus(await Notifications.requestPermissionsAsync());
     },
     async unregister() {
@@ -43,10 +45,17 @@ export function createPushService({ socket }) {
   };
 }
 
-function createChannel() {
-  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+async function createChannels() {
+  await Notifications.setNotificationChannelAsync(UPDATES_CHANNEL_ID, {
     name: "Orders and support",
     importance: Notifications.AndroidImportance.HIGH,
+  });
+  // The app's own alert cannot play behind another app, so this channel rings in its place.
+  await Notifications.setNotificationChannelAsync(WORK_CHANNEL_ID, {
+    name: "New orders and job offers",
+    importance: Notifications.AndroidImportance.MAX,
+    sound: ALERT_SOUND,
+    vibrationPattern: [0, 600, 300, 600, 300, 600],
   });
 }
 
@@ -60,9 +69,10 @@ function toPermissionStatus({ granted }) {
 
 async function showNotification(message) {
   if ((await getPermission()) !== "granted") return;
+  const { title, body, needsAnswer } = message;
   await Notifications.scheduleNotificationAsync({
-    content: { title: message.title, body: message.body, data: { message }, sound: true },
-    trigger: Platform.OS === "android" ? { channelId: CHANNEL_ID } : null,
+    content: { title, body, data: { message }, sound: needsAnswer ? ALERT_SOUND : true },
+    trigger: Platform.OS === "android" ? { channelId: needsAnswer ? WORK_CHANNEL_ID : UPDATES_CHANNEL_ID } : null,
   });
 }
 

@@ -1,13 +1,23 @@
-import { formatCount, MINUTE_MS, SECOND_MS, toLagosTime } from "@kawo/domain";
+import { formatCount, LAGOS_UTC_OFFSET_MS, MINUTE_MS, SECOND_MS } from "@kawo/domain";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { getServerNow } from "./serverClock.js";
 
 const NEARBY_DAY_NAMES = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
+/**
+ * Returns a Date whose local fields read Lagos time, for display only. It avoids @date-fns/tz, whose every read
+ * goes through Intl, which is slow on Hermes.
+ */
+export function toLagosWallClock(instant) {
+  const lagosIsoText = new Date(new Date(instant).getTime() + LAGOS_UTC_OFFSET_MS).toISOString();
+  return parseISO(lagosIsoText.replace("Z", ""));
+}
+
 /** Formats an instant in Lagos time with a date-fns pattern. */
 export function formatLagosTime(instant, pattern) {
-  return format(toLagosTime(instant), pattern);
+  return format(toLagosWallClock(instant), pattern);
 }
 
 /** "1:42 pm" */
@@ -17,8 +27,8 @@ export function formatTime(instant) {
 
 /** "Today", "4 January" or, in another year, "30 December 2026". */
 export function formatDay(instant) {
-  const day = toLagosTime(instant);
-  const today = toLagosTime(getServerNow());
+  const day = toLagosWallClock(instant);
+  const today = toLagosWallClock(getServerNow());
   const pattern = day.getFullYear() === today.getFullYear() ? "d MMMM" : "d MMMM yyyy";
   return NEARBY_DAY_NAMES[differenceInCalendarDays(day, today)] ?? format(day, pattern);
 }

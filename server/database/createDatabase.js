@@ -17,6 +17,8 @@ export function createPool(databaseUrl, maxConnectionCount) {
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // The defaults suit spinning disks and long reports. These queries are short index lookups.
+    options: "-c random_page_cost=1.1 -c jit=off",
     types,
   });
   pool.on("error", ignoreConnectionError);

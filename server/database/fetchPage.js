@@ -7,7 +7,7 @@ export function encodeCursor(row, sortKeys) {
   return Buffer.from(JSON.stringify(sortKeys.map((key) => row[key]))).toString("base64url");
 }
 
-function decodeCursor(cursor, sortKeys) {
+export function decodeCursor(cursor, sortKeys) {
   try {
     const values = JSON.parse(Buffer.from(cursor, "base64url"));
     return sortKeys.map((key, index) => values[index].toString());
@@ -17,7 +17,7 @@ function decodeCursor(cursor, sortKeys) {
 }
 
 /** Selects, as table `page`, the rows of `query` that follow `cursor`. */
-export function selectRowsAfterCursor(database, query, { sortKeys, direction, cursor }) {
+function selectRowsAfterCursor(database, query, { sortKeys, direction, cursor }) {
   let pageQuery = database.selectFrom(query.as("page")).selectAll("page");
   for (const key of sortKeys) pageQuery = pageQuery.orderBy(`page.${key}`, direction);
   if (!cursor) return pageQuery;

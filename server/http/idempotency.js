@@ -8,9 +8,12 @@ const KEY_LIFETIME_MS = 7 * DAY_MS;
 /**
  * Runs `work(transaction)` once per user and Idempotency-Key. `work` may return the uuid of what it created,
  * and a repeated request gets the same uuid. A refused request stores nothing.
+ * Without a key it is an ordinary transaction. A route that moves money requires one in its `headers` schema.
  */
 export function runIdempotently(context, request, work) {
-  const identity = { userId: request.user.id, key: request.headers["idempotency-key"] };
+  const key = request.headers["idempotency-key"];
+  if (!key) return runInTransaction(context, work);
+  const identity = { userId: request.user.id, key: hash("sha256", key) };
   const requestHash = hash("sha256", JSON.stringify([request.url, request.body]));
 
   return runInTransaction(context, async (transaction) => {

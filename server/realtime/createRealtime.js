@@ -17,6 +17,19 @@ function releaseLostListeners(pool) {
   });
 }
 
+/** Returns a function that emits here at once, and on the other processes in one message per event-loop turn. */
+function createEventPublisher(io) {
+  const pendingEvents = [];
+  const emitLocally = ({ rooms, name, payload }) => io.local.to(rooms).emit(name, payload);
+  io.on("events", (events) => events.forEach(emitLocally));
+
+  return function publishEvent(event) {
+    emitLocally(event);
+    if (pendingEvents.length === 0) setImmediate(() => io.serverSideEmit("events", pendingEvents.splice(0)));
+    pendingEvents.push(event);
+  };
+}
+
 /**
  * Creates the Socket.IO server. Events reach every server process through PostgreSQL. They are addressed to user ids,
  * never to a role's room, so a change of role takes effect with the next event.
@@ -33,11 +46,13 @@ export function createRealtime(httpServer, databaseUrl, logger) {
     adapter: createAdapter(pool, { errorHandler: (error) => logger.warn({ err: error }, "Socket.IO adapter failed") }),
   });
 
+  const publishEvent = createEventPublisher(io);
+
   // Socket.IO treats an empty list of rooms as every socket, hence the length checks.
   return {
     io,
-    emitToUsers(userIds, event, payload) {
-      if (userIds.length > 0) io.to(userIds.map(getUserRoom)).emit(event, payload);
+    emitToUsers(userIds, name, payload) {
+      if (userIds.length > 0) publishEvent({ rooms: userIds.map(getUserRoom), name, payload });
     },
     disconnectSessions(sessionIds) {
       if (sessionIds.length > 0) io.in(sessionIds.map(getSessionRoom)).disconnectSockets(true);

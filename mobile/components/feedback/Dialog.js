@@ -10,7 +10,7 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, isDestructiv
   return (
     <View style={styles.backdrop}>
       <Column role="alertdialog" aria-modal aria-label={title} gap="sm" style={styles.dialog}>
-        <Text role="heading" variant="title" align="center" aria-live="assertive">
+        <Text role="heading" variant="title" align="center">
           {title}
         </Text>
         <ScrollView style={styles.message}>

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { shadows, spacing } from "../../constants/theme.js";
@@ -8,6 +8,7 @@ const TOAST_CONFIG = { success: ({ isVisible, props }) => isVisible && <ToastCar
 
 /** Shows a result, or with `onPress` a notification that opens something. */
 export function showToast({ title, message, onPress }) {
+  AccessibilityInfo.announceForAccessibility(title);
   Toast.show({ props: { title, message, onPress }, visibilityTime: onPress ? 4000 : 2000 });
 }
 
@@ -23,7 +24,7 @@ function ToastCard({ title, message, onPress }) {
   }
 
   return (
-    <Card role="status" aria-live="polite" onPress={handlePress} style={styles.toast}>
+    <Card role="status" onPress={handlePress} style={styles.toast}>
       <Row>
         <IconCircle icon={onPress ? "bell-outline" : "check"} tone={onPress ? "primary" : "success"} size={36} />
         <Column grow>

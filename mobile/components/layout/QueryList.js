@@ -3,6 +3,7 @@ import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/theme.js";
 import { Button, Divider } from "../ui/index.js";
 import { QueryContent } from "./QueryContent.js";
+import { RefreshFailure } from "./RefreshFailure.js";
 import { ContentInsetContext } from "./Screen.js";
 import { useRefreshControl } from "./useRefreshControl.js";
 
@@ -38,6 +39,7 @@ export function QueryList({ query, rows = query.data?.rows ?? [], renderRow, isG
         <>
           {header}
           <View style={styles.intro}>
+            <RefreshFailure query={query} />
             {intro}
             <View />
           </View>

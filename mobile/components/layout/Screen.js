@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../../constants/theme.js";
 import { useBottomInset, useIsTabScreen } from "../../hooks/shared/useBottomInset.js";
+import { useIsKeyboardVisible } from "../../hooks/shared/useDeviceStatus.js";
 import { OfflineBanner } from "../feedback/OfflineBanner.js";
 
 /** The space that scrolling content leaves at its end for the tab bar or the home indicator. */
@@ -11,7 +12,9 @@ export const ContentInsetContext = createContext(0);
 /** The frame of a screen. `footer` holds the main action and stays above the keyboard. */
 export function Screen({ header, footer, children }) {
   const insets = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
+  const coveredHeight = useBottomInset();
+  // The keyboard hides the tab bar and the home indicator.
+  const bottomInset = useIsKeyboardVisible() ? 0 : coveredHeight;
   const isTabScreen = useIsTabScreen();
 
   return (

@@ -1,6 +1,8 @@
 import { useContext } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { spacing } from "../../constants/theme.js";
+import { FormScrollView } from "./FormScrollView.js";
+import { RefreshFailure } from "./RefreshFailure.js";
 import { ContentInsetContext } from "./Screen.js";
 import { useRefreshControl } from "./useRefreshControl.js";
 
@@ -9,13 +11,13 @@ export function ScrollContent({ query, children }) {
   const bottomInset = useContext(ContentInsetContext);
   const refreshControl = useRefreshControl(query);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       refreshControl={query && refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
     >
+      {query && <RefreshFailure query={query} />}
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -1,21 +1,30 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../../constants/theme.js";
-import { DialogHost } from "../../context/DialogContext.js";
+import { DialogHost, useDismissDialog } from "../../context/DialogContext.js";
 import { useDiscardConfirmation } from "../../hooks/shared/useDiscardGuard.js";
 import { Column, IconButton, Row, Text } from "../ui/index.js";
+import { FormScrollView } from "./FormScrollView.js";
 
 /** A bottom sheet, open while mounted. With `isDirty`, closing it asks before discarding what was typed. */
 export function Sheet({ title, footer, isDirty, onClose, children }) {
   const insets = useSafeAreaInsets();
   const confirmDiscard = useDiscardConfirmation();
+  // Inside a Modal, Android's back button reaches only onRequestClose.
+  const dismissDialog = useDismissDialog();
 
   async function requestClose() {
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={requestClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={dismissDialog ?? requestClose}
+    >
       <DialogHost>
         <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.lg }]}>
           <Pressable aria-hidden focusable={false} onPress={requestClose} style={StyleSheet.absoluteFill} />
@@ -28,9 +37,7 @@ export function Sheet({ title, footer, isDirty, onClose, children }) {
               </Column>
               <IconButton icon="close" label="Close" onPress={requestClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
             {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </KeyboardAvoidingView>

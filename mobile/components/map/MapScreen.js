@@ -1,11 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, spacing } from "../../constants/theme.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { OfflineBanner } from "../feedback/OfflineBanner.js";
+import { FormScrollView } from "../layout/FormScrollView.js";
 import { BackButton } from "../layout/index.js";
 import { Column, Row } from "../ui/index.js";
 
@@ -36,12 +37,9 @@ export function MapScreen({ mapProps, pill, overlay, onBack, children }) {
       </View>
       <View style={styles.uncoveredArea}>{overlay}</View>
       <View style={styles.panel} onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.panelContent, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
+        <FormScrollView contentContainerStyle={[styles.panelContent, { paddingBottom: insets.bottom + spacing.lg }]}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       </View>
     </KeyboardAvoidingView>
   );

@@ -27,6 +27,7 @@ export function Chips({ options, value, onChange, isScrollable }) {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.line}
     >

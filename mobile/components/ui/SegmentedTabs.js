@@ -1,3 +1,4 @@
+import { formatCount } from "@kawo/domain";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes, spacing } from "../../constants/theme.js";
 import { Text } from "./Text.js";
@@ -24,7 +25,7 @@ export function SegmentedTabs({ options, value, onChange }) {
               color={isSelected ? colors.text : colors.secondaryTextOnDark}
               style={styles.label}
             >
-              {option.count > 0 ? `${option.label} ${option.count}` : option.label}
+              {option.count > 0 ? `${option.label} ${formatCount(option.count)}` : option.label}
             </Text>
           </Touchable>
         );

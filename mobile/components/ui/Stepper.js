@@ -7,14 +7,14 @@ import { Text } from "./Text.js";
 export function Stepper({ label, value, min, max, step = 1, unit, onChange }) {
   const isRemoval = value - step === 0 && min === 0;
   return (
-    <Row gap="xs">
+    <Row gap="xs" aria-live="polite">
       <IconButton
         icon={isRemoval ? "trash-can-outline" : "minus"}
         label={`${isRemoval ? "Remove" : "Decrease"} ${label}`}
         disabled={value <= min}
         onPress={() => onChange(Math.max(value - step, min))}
       />
-      <Text variant="title" align="center" aria-live="polite" style={styles.value}>
+      <Text variant="title" align="center" style={styles.value}>
         {unit ? `${value} ${unit}` : value}
       </Text>
       <IconButton

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from "@kawo/domain";
 import { VEHICLE_APPEARANCE } from "../../constants/labels.js";
 import { useNow } from "../../hooks/shared/useNow.js";
-import { formatDuration } from "../../utils/format.js";
+import { formatDuration, joinDetails } from "../../utils/format.js";
 import { Banner } from "../ui/index.js";
 
 function describeArrival({ rider, pickedUpAt, riderArrivalAt }, now) {
@@ -22,7 +22,7 @@ export function RiderArrival({ order }) {
       tone="control"
       icon={icon}
       title={describeArrival(order, now)}
-      message={`${label} · ${order.rider.plateNumber}`}
+      message={joinDetails(label, order.rider.plateNumber)}
     />
   );
 }

@@ -23,7 +23,7 @@ export function useVendor(vendorId) {
 
 /** `filter` is `{ sectionId }` or `{ query }`. */
 export function useMenuItems(vendorId, filter) {
-  return usePagedQuery(`/vendors/${vendorId}/items`, { params: filter });
+  return usePagedQuery(`/vendors/${vendorId}/items`, { params: filter, staleTime: MINUTE_MS });
 }
 
 export function useReviews(vendorId) {

@@ -28,7 +28,9 @@ export function useSignIn() {
   const { googleSignIn } = useServices();
   return useMutation({
     mutationFn: async () => {
-      const idToken = await googleSignIn.signIn();
+      const idToken = await googleSignIn.signIn().catch((cause) => {
+        throw new Error("Google sign-in didn't finish. Please try again.", { cause });
+      });
       if (idToken) await dispatch(startSession(await api.post("/auth/google", { idToken })));
     },
   });

@@ -4,7 +4,7 @@ import {
 } from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useEffect, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { AppState, Keyboard } from "react-native";
 
 /** Tells React Query when the phone is connected and the app is in front, so that it refetches on both. */
 export function useDeviceStatus() {
@@ -15,9 +15,20 @@ export function useDeviceStatus() {
   }, []);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+    const subscription = AppState.addEventListener("change", (state) =>
+      focusManager.setFocused(state !== "background"),
+    );
     return () => subscription.remove();
   }, []);
+}
+
+function subscribeToKeyboard(onChange) {
+  const subscriptions = ["keyboardDidShow", "keyboardDidHide"].map((event) => Keyboard.addListener(event, onChange));
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+export function useIsKeyboardVisible() {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
 }
 
 export function useIsOnline() {

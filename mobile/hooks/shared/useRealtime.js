@@ -1,5 +1,5 @@
-import { SECOND_MS } from "@kawo/domain";
-import { useQueryClient } from "@tanstack/react-query";
+import { isOrderActive, SECOND_MS } from "@kawo/domain";
+import { onlineManager, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { invalidatePaths } from "../../api/queryClient.js";
@@ -9,22 +9,35 @@ import { applyTrackingUpdate } from "./useTracking.js";
 
 const RECONNECT_DELAY_MS = 3 * SECOND_MS;
 
+const ORDER_PATHS = ["/orders", "/vendor/orders", "/rider/status"];
+const ENDED_ORDER_PATHS = [
+  "/rewards",
+  "/vendor/store",
+  "/vendor/statement",
+  "/vendor/promotions",
+  "/rider/earnings",
+  "/rider/jobs",
+];
+const TICKET_PATHS = ["/tickets", "/support/tickets"];
+
+const isLiveQuery = (query) => !["past", "favourite"].includes(query.queryKey.at(-1).state);
+
 /** An event says what changed. The data comes from the API, so a missed event costs nothing after a refetch. */
-const PATHS_BY_EVENT = {
-  connect: ["/"],
-  "account:updated": ["/"],
-  "order:new": ["/vendor/orders"],
-  "order:status": [
-    "/orders",
-    "/rewards",
-    "/vendor/orders",
-    "/vendor/store",
-    "/vendor/statement",
-    "/vendor/promotions",
-    "/rider",
-  ],
-  offer: ["/rider/status"],
-  message: ["/tickets", "/support/tickets"],
+const EVENT_HANDLERS = {
+  connect(queryClient) {
+    // iOS reports no change of network that happens while the app is in the background.
+    onlineManager.setOnline(true);
+    invalidatePaths(queryClient, ["/me", ...ORDER_PATHS, ...ENDED_ORDER_PATHS, ...TICKET_PATHS]);
+  },
+  "order:status"(queryClient, order) {
+    if (isOrderActive(order)) invalidatePaths(queryClient, ORDER_PATHS, isLiveQuery);
+    else invalidatePaths(queryClient, [...ORDER_PATHS, ...ENDED_ORDER_PATHS]);
+  },
+  "order:new": (queryClient) => invalidatePaths(queryClient, ["/vendor/orders"], isLiveQuery),
+  "account:updated": (queryClient) => invalidatePaths(queryClient, ["/"]),
+  offer: (queryClient) => invalidatePaths(queryClient, ["/rider/status"]),
+  message: (queryClient) => invalidatePaths(queryClient, TICKET_PATHS),
+  eta: applyTrackingUpdate,
 };
 
 /** Keeps the session's socket connected and the query cache up to date with its events. */
@@ -43,8 +56,7 @@ export function useRealtime() {
     }
 
     const listeners = [
-      ...Object.entries(PATHS_BY_EVENT).map(([event, paths]) => [event, () => invalidatePaths(queryClient, paths)]),
-      ["eta", (update) => applyTrackingUpdate(queryClient, update)],
+      ...Object.entries(EVENT_HANDLERS).map(([event, handle]) => [event, (payload) => handle(queryClient, payload)]),
       ["disconnect", reconnectIfStopped],
       [
         "connect_error",

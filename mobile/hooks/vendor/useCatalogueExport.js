@@ -1,6 +1,6 @@
+import { FILE_TRANSFER_TIMEOUT_MS } from "../../api/createUploadRequest.js";
 import { useApiMutation } from "../../api/useApiMutation.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { FILE_TRANSFER_TIMEOUT_MS } from "./createUploadRequest.js";
 
 const BYTE_ORDER_MARK = "\uFEFF";
 

@@ -1,9 +1,9 @@
 import { CSV_TOO_LARGE_MESSAGE, MAX_UPLOAD_BYTES } from "@kawo/domain";
 import { useState } from "react";
+import { createUploadRequest } from "../../api/createUploadRequest.js";
 import { useApiMutation } from "../../api/useApiMutation.js";
 import { useDialog } from "../../context/DialogContext.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { createUploadRequest } from "./createUploadRequest.js";
 import { CATALOGUE_PATHS } from "./useSections.js";
 
 /** `chooseFile()` picks a CSV `file` and loads its `preview`. `importFile(onSuccess)` applies what the preview shows. */

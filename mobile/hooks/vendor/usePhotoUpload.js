@@ -1,7 +1,7 @@
+import { createUploadRequest } from "../../api/createUploadRequest.js";
 import { useApiMutation } from "../../api/useApiMutation.js";
 import { useDialog } from "../../context/DialogContext.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { createUploadRequest } from "./createUploadRequest.js";
 
 /** `pickAndUploadPhoto(source)` opens the "camera" or the "library", uploads the photo and calls `onUpload(photoId)`. */
 export function usePhotoUpload(onUpload) {

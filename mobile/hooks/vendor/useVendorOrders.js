@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@kawo/domain";
 import { useEffect } from "react";
 import { useApiMutation } from "../../api/useApiMutation.js";
-import { STORED_OFFLINE, useApiQuery, usePagedQuery } from "../../api/useApiQuery.js";
+import { STORED_OFFLINE, useListedRow, usePagedQuery } from "../../api/useApiQuery.js";
 
 // Refreshes riders' arrival times, and finds new orders on a network that blocks the socket.
 const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
@@ -29,7 +29,7 @@ export function usePastVendorOrders() {
 }
 
 export function useVendorOrder(orderId) {
-  return useApiQuery(`/vendor/orders/${orderId}`, { refetchInterval: REFETCH_INTERVAL_MS });
+  return useListedRow("/vendor/orders", orderId, { refetchInterval: REFETCH_INTERVAL_MS });
 }
 
 /** `action` is the last segment of the route, such as "mark-ready". */

@@ -3,6 +3,7 @@ import axios from "axios";
 
 // The next update supersedes one that takes longer than this.
 const SEND_TIMEOUT_MS = LOCATION_INTERVAL_MS;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 3000;
 const UNAUTHORIZED_STATUSES = [401, 403];
 
 /** Returns `sendLocation(location)`, which resolves to `{ isOnJob }` and never rejects. */
@@ -18,11 +19,17 @@ export function createLocationSender({ apiUrl, socket, tokenStore }) {
     return response.data;
   }
 
+  // A stalled socket still counts as connected until its ping times out.
+  function emitLocation(location) {
+    return socket
+      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+      .emitWithAck("location", location)
+      .catch(() => postLocation(location));
+  }
+
   return async function sendLocation(location) {
     try {
-      const reply = socket.connected
-        ? await socket.timeout(SEND_TIMEOUT_MS).emitWithAck("location", location)
-        : await postLocation(location);
+      const reply = await (socket.connected ? emitLocation(location) : postLocation(location));
       // A reply without `isOnJob`, such as a validation error, does not end the job.
       return { isOnJob: reply?.isOnJob !== false };
     } catch (error) {

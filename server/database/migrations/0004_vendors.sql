@@ -103,7 +103,6 @@ CREATE TABLE items (
 );
 CREATE INDEX ON items (section_id, sort_order, id);
 CREATE INDEX ON items (vendor_id, search_text);
-CREATE INDEX ON items USING gin (search_text gin_trgm_ops);
 CREATE INDEX ON items (photo_id) WHERE photo_id IS NOT NULL;
 
 CREATE TABLE promotions (

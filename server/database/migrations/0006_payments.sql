@@ -5,8 +5,8 @@ CREATE TABLE payment_attempts (
   order_id uuid NOT NULL REFERENCES orders,
   reference text NOT NULL UNIQUE,
   amount_kobo bigint NOT NULL CHECK (amount_kobo > 0),
-  -- 'paid' paid for the order. 'surplus' succeeded when the order no longer needed it, and is refunded.
-  -- 'mismatched' succeeded with another amount or currency.
+  -- 'paid' paid for the order. 'surplus' had the wrong amount or came when it was not needed, and is refunded.
+  -- 'mismatched' succeeded in another currency, or in the other of Paystack's test and live modes.
   status text NOT NULL CHECK (status IN ('pending', 'failed', 'paid', 'surplus', 'mismatched')),
   authorization_url text,
   -- Allowlisted fields of Paystack's result. Never card or customer data.

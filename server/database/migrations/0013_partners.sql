@@ -19,10 +19,7 @@ CREATE INDEX vendors_name_trigrams ON vendors USING gin (search_text gin_trgm_op
 CREATE INDEX vendors_pending ON vendors (created_at, id) WHERE status = 'pending';
 CREATE INDEX riders_pending ON riders (created_at, user_id) WHERE status = 'pending';
 
-CREATE INDEX ledger_entries_bank_references ON ledger_entries (upper(replace(bank_reference, ' ', '')))
-  WHERE account = 'bank';
-CREATE UNIQUE INDEX ledger_entries_one_transfer_per_reference ON ledger_entries (bank_reference)
-  WHERE account = 'bank' AND kind IN ('payout', 'remittance');
+CREATE UNIQUE INDEX ledger_entries_one_transfer_per_reference ON ledger_entries (bank_reference) WHERE account = 'bank';
 CREATE INDEX ledger_entries_partner_transfers ON ledger_entries (partner_id) WHERE kind IN ('payout', 'remittance');
 
 -- When support was told that an open order, refund or balance delays the user's deletion.

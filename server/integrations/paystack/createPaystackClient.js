@@ -43,13 +43,17 @@ export function createPaystackClient({ baseUrl, secretKey, timeoutMs = DEFAULT_T
     }
   }
 
-  async function findRefund({ reference, amountKobo }) {
+  async function findRefund({ transactionReference, amountKobo, reference }) {
     const path = `/refund?${new URLSearchParams({ reference })}`;
     const refunds = await sendRequest(connection, { method: "GET", path, dataSchema: refundListSchema });
-    // Paystack documents the filter, but its list samples have no `reference` field.
-    return refunds.find((refund) =>
-      refund.reference === undefined ? refund.amount === amountKobo : refund.reference === reference,
+    const unlabelledRefunds = refunds.filter(
+      (refund) => refund.reference === undefined && refund.amount === amountKobo,
     );
+    if (unlabelledRefunds.length === 0) return refunds.find((refund) => refund.reference === reference);
+
+    // Paystack documents the filter, but its list samples have no `reference` field.
+    const charge = await verifyTransaction(transactionReference);
+    return unlabelledRefunds.find((refund) => refund.transaction === charge?.id);
   }
 
   /**
@@ -63,7 +67,10 @@ export function createPaystackClient({ baseUrl, secretKey, timeoutMs = DEFAULT_T
     } catch (error) {
       // No error proves that the refund is absent: a reply can be lost, and a repeated request can fail with 409,
       // transaction_reversed or refund_amount_exceeds_transaction_amount.
-      const refund = await findRefund({ reference, amountKobo });
+      const refund = await findRefund({ transactionReference, amountKobo, reference }).catch((lookupError) => {
+        // Until a lookup succeeds the refund may exist, so the caller must not treat it as failed.
+        throw Object.assign(lookupError, { isRetryable: true });
+      });
       if (refund) return { id: refund.id, status: refund.status };
       if (error.statusCode !== 409) throw error;
       // The refund exists, so a permanent error would let the caller pay the customer a second time.

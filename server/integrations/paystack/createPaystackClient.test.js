@@ -36,10 +36,11 @@ function createClient(overrides) {
 }
 
 /** Creates a client whose server answers each HTTP method with a fixed `[statusCode, body]`. */
-async function createStubbedClient(repliesByMethod) {
+async function createStubbedClient(repliesByRoute) {
   const app = Fastify({ forceCloseConnections: true });
-  for (const [method, [statusCode, body]] of Object.entries(repliesByMethod)) {
-    app.route({ method, url: "*", handler: (request, reply) => reply.code(statusCode).send(body) });
+  for (const [route, [statusCode, body]] of Object.entries(repliesByRoute)) {
+    const [method, url = "*"] = route.split(" ");
+    app.route({ method, url, handler: (request, reply) => reply.code(statusCode).send(body) });
   }
   onTestFinished(() => app.close());
   return createClient({ baseUrl: await app.listen({ host: "127.0.0.1", port: 0 }) });
@@ -157,10 +158,23 @@ describe("ensureRefund", () => {
     await expect(result).rejects.toMatchObject({ code: "timeout", isRetryable: true });
   });
 
-  test("matches a listed refund by amount when the list omits references", async () => {
+  test("matches a listed refund by amount and transaction when the list omits references", async () => {
     const stubbedClient = await createStubbedClient({
       POST: [409, { status: false }],
-      GET: [200, { status: true, data: [{ id: 7, status: "processed", amount: 500_00 }] }],
+      GET: [
+        200,
+        {
+          status: true,
+          data: [6, 7].map((id) => ({ id, status: "processed", amount: 500_00, transaction: id + 100 })),
+        },
+      ],
+      "GET /transaction/*": [
+        200,
+        {
+          status: true,
+          data: { id: 107, reference: "order", status: "success", amount: 1, currency: "NGN", domain: "test" },
+        },
+      ],
     });
 
     expect(await stubbedClient.ensureRefund(PARTIAL_REFUND)).toEqual({ id: "7", status: "processed" });

@@ -11,7 +11,7 @@ export const checkoutSchema = z
 export const refundSchema = z.object({ id: idSchema, status: z.string() });
 
 export const refundListSchema = z.array(
-  refundSchema.extend({ reference: z.string().nullish(), amount: z.coerce.number() }),
+  refundSchema.extend({ reference: z.string().nullish(), amount: z.coerce.number(), transaction: idSchema.nullish() }),
 );
 
 /** `expectedDomain` is "test" or "live". */
@@ -51,5 +51,11 @@ export function createWebhookSchema(chargeSchema) {
   const refundEventSchema = z
     .object({ event: z.string().startsWith("refund."), data: z.object({ transaction_reference: z.string() }) })
     .transform(({ data }) => ({ type: "refund", transactionReference: data.transaction_reference }));
-  return z.union([chargeEventSchema, refundEventSchema]).catch({ type: "ignored" });
+  const disputeEventSchema = z
+    .object({
+      event: z.literal("charge.dispute.create"),
+      data: z.object({ transaction: z.object({ reference: z.string() }) }),
+    })
+    .transform(({ data }) => ({ type: "dispute", transactionReference: data.transaction.reference }));
+  return z.union([chargeEventSchema, refundEventSchema, disputeEventSchema]).catch({ type: "ignored" });
 }

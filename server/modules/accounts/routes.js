@@ -6,9 +6,12 @@ import { revokeSessions } from "./sessions.js";
 import { signInWithGoogle } from "./signInWithGoogle.js";
 import { switchActiveRole, updateProfile } from "./updateAccount.js";
 
+// For each IP address, which a mobile carrier shares among many customers.
+const MAX_SIGN_INS_PER_MINUTE = 3000;
+
 export function registerAccountRoutes(app, context) {
   app.post("/auth/google", {
-    config: { access: "public" },
+    config: { access: "public", rateLimit: { max: MAX_SIGN_INS_PER_MINUTE } },
     schema: {
       summary: "Exchange a Google ID token for a session token",
       body: z.object({ idToken: z.string().min(1).max(8192) }),

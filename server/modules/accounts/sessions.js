@@ -1,5 +1,6 @@
 import { hash, randomBytes } from "node:crypto";
 import { addDays } from "date-fns/addDays";
+import { prepareQuery } from "../../database/prepareQuery.js";
 import { selectUsers } from "./userQueries.js";
 
 const SESSION_LIFETIME_DAYS = 90;
@@ -16,13 +17,17 @@ export async function createSession({ database, clock }, userId) {
   return token;
 }
 
-export function findSessionUser({ database, clock }, token) {
-  return selectUsers(database)
+const fetchSessionUsers = prepareQuery((database, parameter) =>
+  selectUsers(database)
     .innerJoin("sessions", "sessions.userId", "users.id")
     .select("sessions.id as sessionId")
-    .where("sessions.tokenHash", "=", hashToken(token))
-    .where("sessions.expiresAt", ">", clock.now())
-    .executeTakeFirst();
+    .where("sessions.tokenHash", "=", parameter("tokenHash"))
+    .where("sessions.expiresAt", ">", parameter("now")),
+);
+
+export async function findSessionUser({ database, clock }, token) {
+  const [user] = await fetchSessionUsers(database, { tokenHash: hashToken(token), now: clock.now() });
+  return user;
 }
 
 /** Deletes the sessions that match a Kysely `where` condition and closes their sockets. */

@@ -1,8 +1,12 @@
+import { runInTransaction } from "../../database/runInTransaction.js";
 import { RequestError } from "../../http/errors.js";
-import { getUser } from "./userQueries.js";
+import { getUser, lockOpenAccount } from "./userQueries.js";
 
 export async function updateProfile(context, { userId, name, phone }) {
-  await context.database.updateTable("users").set({ name, phone }).where("id", "=", userId).execute();
+  await runInTransaction(context, async (transaction) => {
+    await lockOpenAccount(transaction, userId);
+    await transaction.database.updateTable("users").set({ name, phone }).where("id", "=", userId).execute();
+  });
   return getUser(context, userId);
 }
 

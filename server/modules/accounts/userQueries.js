@@ -21,6 +21,12 @@ export function lockUser({ database }, userId) {
   return database.selectFrom("users").selectAll().where("id", "=", userId).forNoKeyUpdate().executeTakeFirstOrThrow();
 }
 
+/** Locks a user before their personal data is written. A request can wait here while their account is deleted. */
+export async function lockOpenAccount(transaction, userId) {
+  const { deletedAt } = await lockUser(transaction, userId);
+  if (deletedAt) throw new RequestError(401, "unauthorized", "This account has been deleted.");
+}
+
 export async function listVendorStaffIds({ database }, vendorId) {
   const users = await database.selectFrom("users").select("id").where("vendorId", "=", vendorId).execute();
   return users.map((user) => user.id);

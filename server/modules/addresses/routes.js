@@ -1,7 +1,8 @@
 import { addressSchema } from "@kawo/domain";
 import * as z from "zod";
+import { runIdempotently } from "../../http/idempotency.js";
 import { coordinatesSchema, idParamsSchema, noContentResponse } from "../../http/schemas.js";
-import { listAddresses } from "./addressQueries.js";
+import { getAddress, listAddresses } from "./addressQueries.js";
 import { deleteAddress } from "./deleteAddress.js";
 import { saveAddress } from "./saveAddress.js";
 
@@ -17,6 +18,14 @@ const savedAddressSchema = coordinatesSchema.extend({
 export function registerAddressRoutes(app, context) {
   const config = { access: "customer" };
 
+  async function handleSave(request) {
+    const userId = request.user.id;
+    const addressId = await runIdempotently(context, request, (transaction) =>
+      saveAddress(transaction, { userId, addressId: request.params.id, address: request.body }),
+    );
+    return getAddress(context, { userId, addressId });
+  }
+
   app.get("/addresses", {
     config,
     schema: { summary: "List saved addresses", response: { 200: z.array(savedAddressSchema) } },
@@ -26,7 +35,7 @@ export function registerAddressRoutes(app, context) {
   app.post("/addresses", {
     config,
     schema: { summary: "Add an address", body: addressSchema, response: { 200: savedAddressSchema } },
-    handler: ({ user, body }) => saveAddress(context, { userId: user.id, address: body }),
+    handler: handleSave,
   });
 
   app.put("/addresses/:id", {
@@ -37,7 +46,7 @@ export function registerAddressRoutes(app, context) {
       body: addressSchema,
       response: { 200: savedAddressSchema },
     },
-    handler: ({ user, params, body }) => saveAddress(context, { userId: user.id, addressId: params.id, address: body }),
+    handler: handleSave,
   });
 
   app.delete("/addresses/:id", {

@@ -1,6 +1,5 @@
-import { runInTransaction } from "../../database/runInTransaction.js";
 import { RequestError } from "../../http/errors.js";
-import { lockUser } from "../accounts/userQueries.js";
+import { lockOpenAccount } from "../accounts/userQueries.js";
 import { findAreaName } from "../geocoding/findAreaName.js";
 import { ensureDefaultAddress, getAddress, listAddresses } from "./addressQueries.js";
 
@@ -24,21 +23,19 @@ async function updateAddress(transaction, { userId, addressId }, values) {
   return address;
 }
 
-/** Updates the address `addressId`, or adds one when it is undefined. */
-export function saveAddress(context, { userId, addressId, address }) {
-  return runInTransaction(context, async (transaction) => {
-    const { database } = transaction;
-    await lockUser(transaction, userId);
-    if (address.isDefault) {
-      await database.updateTable("addresses").set({ isDefault: false }).where("userId", "=", userId).execute();
-    }
+/** Updates the address `addressId`, or adds one when it is undefined. Returns its id. */
+export async function saveAddress(transaction, { userId, addressId, address }) {
+  const { database } = transaction;
+  await lockOpenAccount(transaction, userId);
+  if (address.isDefault) {
+    await database.updateTable("addresses").set({ isDefault: false }).where("userId", "=", userId).execute();
+  }
 
-    const values = { ...address, area: await findAreaName(transaction, address) };
-    const { id } = addressId
-      ? await updateAddress(transaction, { userId, addressId }, values)
-      : await insertAddress(transaction, userId, values);
+  const values = { ...address, area: await findAreaName(transaction, address) };
+  const { id } = addressId
+    ? await updateAddress(transaction, { userId, addressId }, values)
+    : await insertAddress(transaction, userId, values);
 
-    await ensureDefaultAddress(transaction, userId);
-    return getAddress(transaction, { userId, addressId: id });
-  });
+  await ensureDefaultAddress(transaction, userId);
+  return id;
 }

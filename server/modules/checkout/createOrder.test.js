@@ -146,3 +146,19 @@ test("allows three of four concurrent cash orders", async ({ server }) => {
   const responses = await Promise.all([1, 2, 3, 4].map(() => parties.customer.request("POST", "/orders", body)));
   expect(listStatusCodes(responses)).toEqual([200, 200, 200, 409]);
 });
+
+test("a customer's unpaid orders hold one use of a limited code", async ({ server }) => {
+  const parties = await createParties(server);
+  await insertPromotion(server, {
+    vendorId: parties.vendor.id,
+    code: "FIVE",
+    type: "fixed",
+    value: 500_00,
+    maxUseCount: 5,
+  });
+  const options = { ...parties, promoCode: "FIVE", paymentMethod: "online", stage: "pending_payment" };
+  await createOrderFixture(server, options);
+
+  const { order } = await createOrderFixture(server, options);
+  expect(order.discountKobo).toBe(0);
+});

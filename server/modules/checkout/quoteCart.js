@@ -41,7 +41,7 @@ export async function quoteCart(context, { customer, cart }) {
     vendor,
     address,
     lines,
-    earnedPoints: calculateEarnedPoints(subtotalKobo),
+    earnedPoints: calculateEarnedPoints(subtotalKobo, totals.discountKobo),
     problem: findCartProblem({ vendor, zone, lines, subtotalKobo, now: context.clock.now() }),
     cashRestriction: await findCustomerCashRestriction(context, customer, totals.totalKobo),
     onlineRestriction: findOnlineRestriction(totals),

@@ -34,6 +34,6 @@ export async function acceptOffer(transaction, { offerId, actor }) {
   await startRiderTracking(transaction, orderId, rider);
 }
 
-export function declineOffer(transaction, { offerId, actor }) {
-  return answerOffer(transaction, { offerId, actor }, "declined");
+export async function declineOffer(transaction, { offerId, actor }) {
+  await answerOffer(transaction, { offerId, actor }, "declined");
 }

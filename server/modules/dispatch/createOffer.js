@@ -38,6 +38,7 @@ export async function createOffer(transaction, offer) {
   realtime.emitToUsers([offer.riderId], "offer", createdOffer);
   notifyUsers(transaction, [offer.riderId], {
     role: "rider",
+    needsAnswer: true,
     title: `New job: ${formatNaira(payKobo)}`,
     body: `Accept it within ${OFFER_TIMEOUT_SECONDS} seconds.`,
   });

@@ -195,3 +195,10 @@ test("the drop-off becomes the rider's dispatch position", async ({ server }) =>
   const { rider } = await createOrderFixture(server, { stage: "delivered" });
   expect(await rider.get("/rider/status")).toMatchObject({ position: POINTS.home, job: null });
 });
+
+test("does not offer riders an order of the shop that they work for", async ({ server }) => {
+  const { vendor } = await createOrderFixture(server, { stage: "ready" });
+  await createOnlineRider(server, { roles: ["customer", "vendor"], vendorId: vendor.id });
+  await server.runPeriodicTasks();
+  expect(await listOfferedRiderIds(server)).toEqual([]);
+});

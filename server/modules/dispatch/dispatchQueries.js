@@ -25,7 +25,7 @@ export async function listUnassignedOrders({ database }, now) {
     .innerJoin("vendors", "vendors.id", "orders.vendorId")
     .innerJoin("deliveries", "deliveries.orderId", "orders.id")
     .select(["orders.id", "customerId", "placedAt", "paymentMethod", "totalKobo", "addressSnapshot", "deliveryRoute"])
-    .select(["vendors.lat", "vendors.lng", readyAt.as("readyAt")])
+    .select(["orders.vendorId", "vendors.lat", "vendors.lng", readyAt.as("readyAt")])
     .select((eb) =>
       jsonArrayFrom(
         eb
@@ -53,7 +53,8 @@ export function selectReachableRiders(database, now) {
   return database
     .selectFrom("riders")
     .leftJoin("orders", (join) => join.onRef("orders.riderId", "=", "riders.userId").on("orders.endedAt", "is", null))
-    .select("riders.userId as id")
+    .innerJoin("users", "users.id", "riders.userId")
+    .select(["users.id", "users.vendorId"])
     .select((eb) => selectAccountBalance(eb, "rider_cash", "riders.userId").as("cashHeldKobo"))
     .where("riders.online", "=", true)
     .where("riders.connectedUntil", ">", now)

@@ -1,11 +1,11 @@
 import { RequestError } from "../../http/errors.js";
-import { checkNoDeletionRequest } from "../accounts/userQueries.js";
+import { checkNoDeletionRequest, lockUser } from "../accounts/userQueries.js";
 import { closeOpenOffer } from "./closeOpenOffer.js";
 import { lockRider, updateRider } from "./riderRows.js";
 
 /** Sets a rider online at `position`. For an online rider this is "Update my position". */
 export async function setRiderOnline(transaction, { user, position }) {
-  checkNoDeletionRequest(user);
+  checkNoDeletionRequest(await lockUser(transaction, user.id));
   const rider = await lockRider(transaction, user.id);
   if (rider.status !== "active") {
     throw new RequestError(409, "rider_suspended", "Your rider account is suspended. Contact support.");

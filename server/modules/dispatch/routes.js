@@ -1,6 +1,7 @@
 import { pointSchema } from "@kawo/domain";
 import * as z from "zod";
 import { runInTransaction } from "../../database/runInTransaction.js";
+import { runIdempotently } from "../../http/idempotency.js";
 import { coordinatesSchema, idParamsSchema, noContentResponse } from "../../http/schemas.js";
 import { createActor } from "../orders/actors.js";
 import { activeJobSchema } from "../orders/schemas.js";
@@ -69,9 +70,9 @@ export function registerDispatchRoutes(app, context) {
     app.post(`/rider/offers/:id/${path}`, {
       config,
       schema: { summary, params: idParamsSchema, response: noContentResponse },
-      handler: async ({ user, params }, reply) => {
-        const input = { offerId: params.id, actor: createActor("rider", user) };
-        await runInTransaction(context, (transaction) => run(transaction, input));
+      handler: async (request, reply) => {
+        const input = { offerId: request.params.id, actor: createActor("rider", request.user) };
+        await runIdempotently(context, request, (transaction) => run(transaction, input));
         reply.status(204);
       },
     });

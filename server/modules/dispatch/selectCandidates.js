@@ -8,12 +8,13 @@ export function isWithinCashLimit(rider, order) {
   return order.paymentMethod !== "cash" || rider.cashHeldKobo + order.totalKobo <= MAX_RIDER_CASH_KOBO;
 }
 
-/** Lists the riders who may take `order`, nearest first by straight line. */
+/** Lists the riders who may take `order`, nearest first by straight line. Its customer and its vendor's staff may not. */
 function listEligibleRiders(order, riders) {
   const formerRiderIds = order.offers.filter((offer) => offer.status === "accepted").map((offer) => offer.riderId);
   const getDistanceMeters = createDistanceFunction(order.pickup);
   return riders
-    .filter((rider) => rider.id !== order.customerId && !formerRiderIds.includes(rider.id))
+    .filter((rider) => rider.id !== order.customerId && rider.vendorId !== order.vendorId)
+    .filter((rider) => !formerRiderIds.includes(rider.id))
     .filter((rider) => isWithinCashLimit(rider, order))
     .map((rider) => ({ rider, distanceMeters: getDistanceMeters(rider) }))
     .filter(({ distanceMeters }) => distanceMeters <= MAX_PICKUP_DISTANCE_METERS)

@@ -1,8 +1,9 @@
-import { TIME_ZONE, toLagosTime } from "@kawo/domain";
+import { TIME_ZONE } from "@kawo/domain";
 import { addDays } from "date-fns/addDays";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { subDays } from "date-fns/subDays";
 import { sql } from "kysely";
+import { toLagosTime } from "../../toLagosTime.js";
 
 const DAY_COUNT = 7;
 

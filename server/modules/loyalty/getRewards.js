@@ -1,7 +1,8 @@
-import { sumBy, toLagosTime } from "@kawo/domain";
+import { sumBy } from "@kawo/domain";
 import { isSameDay } from "date-fns/isSameDay";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import { fetchPage } from "../../database/fetchPage.js";
+import { toLagosTime } from "../../toLagosTime.js";
 import { getPointsBalance, selectUnspentEntries } from "./loyaltyEntries.js";
 import { selectUsableVouchers } from "./vouchers.js";
 

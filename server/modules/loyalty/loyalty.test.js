@@ -1,3 +1,4 @@
+import { insertPromotion } from "@kawo/dev/seed/insertRecords.js";
 import { expect } from "vitest";
 import { runInTransaction } from "../../database/runInTransaction.js";
 import { createVendor } from "../../test/accountFixtures.js";
@@ -98,4 +99,11 @@ test("a voucher lasts 90 days", async ({ server }) => {
   await redeemReward(customer);
   await server.advanceClock({ days: 90 });
   expect(await customer.get("/rewards")).toMatchObject({ vouchers: [] });
+});
+
+test("a 100% promotion on ₦10,000,000 earns only the 500 points that the service fee covers", async ({ server }) => {
+  const vendor = await createVendor(server, { item: { priceKobo: 10_000_000_00 } });
+  await insertPromotion(server, { vendorId: vendor.id, type: "percent", value: 100 });
+  const { customer } = await createOrderFixture(server, { vendor, stage: "delivered" });
+  expect(await getBalance(customer)).toBe(500);
 });

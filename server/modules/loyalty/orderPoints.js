@@ -5,7 +5,7 @@ import { expireUserPoints } from "./expireLoyaltyPoints.js";
 import { addLoyaltyEntry, consumePoints, getPointsBalance, selectUnspentEntries } from "./loyaltyEntries.js";
 
 export async function creditOrderPoints(transaction, order) {
-  const points = calculateEarnedPoints(order.subtotalKobo);
+  const points = calculateEarnedPoints(order.subtotalKobo, order.discountKobo);
   if (points === 0) return;
 
   const user = await lockUser(transaction, order.customerId);

@@ -9,6 +9,7 @@ export function createStatusNotifications(order, actor) {
       vendor: {
         title: `New order #${order.number}`,
         body: `Answer it within ${VENDOR_ACCEPT_TIMEOUT_MINUTES} minutes.`,
+        needsAnswer: true,
       },
     },
     accepted: {

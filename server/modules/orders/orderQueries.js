@@ -53,7 +53,7 @@ function addDerivedFields(order, actor) {
   return {
     ...order,
     allowedActions: listAllowedActions(order, actor.role),
-    earnedPoints: calculateEarnedPoints(order.subtotalKobo),
+    earnedPoints: calculateEarnedPoints(order.subtotalKobo, order.discountKobo),
     isCodeLocked: order.wrongCodeCount >= MAX_WRONG_CODE_COUNT,
   };
 }

@@ -31,6 +31,8 @@ async function recordWrongCode(transaction, order, actor) {
 export async function verifyDeliveryCode(context, { orderId, actor, deliveryCode }) {
   const error = await runInTransaction(context, async (transaction) => {
     const order = await lockOrder(transaction, orderId, actor);
+    // A repeated request goes on to be answered from its Idempotency-Key.
+    if (order.status === "delivered") return null;
     checkActionAllowed(order, actor, "deliver");
     if (order.wrongCodeCount >= MAX_WRONG_CODE_COUNT) return createCodeLockedError();
     return deliveryCode === order.deliveryCode ? null : recordWrongCode(transaction, order, actor);

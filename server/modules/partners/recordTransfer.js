@@ -1,25 +1,11 @@
 import { formatNaira } from "@kawo/domain";
-import { sql } from "kysely";
 import { RequestError } from "../../http/errors.js";
 import { notifyUsers } from "../../realtime/notifyUsers.js";
 import { addAuditEntry } from "../audit/auditEntries.js";
+import { checkBankReferenceUnused } from "../ledger/checkBankReferenceUnused.js";
 import { postEntries } from "../ledger/postEntries.js";
 import { getPartnerBalance } from "./getPartnerBalance.js";
 import { lockPartner } from "./partnerRows.js";
-
-async function checkBankReferenceUnused({ database }, bankReference) {
-  // The partner's lock does not cover two agents who record one reference for different partners.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${bankReference}, 0))`.execute(database);
-  const entry = await database
-    .selectFrom("ledgerEntries")
-    .select("kind")
-    .where("account", "=", "bank")
-    .where(sql`upper(replace(bank_reference, ' ', ''))`, "=", bankReference)
-    .executeTakeFirst();
-  if (entry) {
-    throw new RequestError(409, "bank_reference_used", `That bank reference is already recorded for a ${entry.kind}.`);
-  }
-}
 
 function checkAmount(amountKobo, maxKobo, limitName) {
   if (amountKobo <= maxKobo) return;
@@ -59,12 +45,15 @@ export async function recordRemittance(transaction, transfer) {
   const { partnerId, amountKobo, bankReference } = transfer;
   const partner = await lockPartner(transaction, transfer);
   await checkBankReferenceUnused(transaction, bankReference);
-  const { cashHeldKobo } = await getPartnerBalance(transaction, partner);
+  const { balanceKobo, cashHeldKobo } = await getPartnerBalance(transaction, partner);
   checkAmount(amountKobo, cashHeldKobo, "of cash held");
 
+  // A rider who pays in exactly what they owe has kept the rest as their pay.
+  const keptKobo = cashHeldKobo - amountKobo === balanceKobo ? balanceKobo : 0;
   const entries = [
     { account: "bank", amountKobo },
-    { account: "rider_cash", partnerId, amountKobo: -amountKobo },
+    { account: "rider_payable", partnerId, amountKobo: keptKobo },
+    { account: "rider_cash", partnerId, amountKobo: -amountKobo - keptKobo },
   ];
   const title = `We received your ${formatNaira(amountKobo)}`;
   await postTransfer(transaction, { ...transfer, partner, kind: "remittance", entries, title });

@@ -32,7 +32,7 @@ async function recordMismatch(transaction, { order, attempt, charge }) {
   await updateAttempt(transaction, attempt, "mismatched", charge);
   await openSystemTicket(transaction, order, {
     subject: "Payment doesn't match the order",
-    body: `A payment for order #${order.number} didn't match its total, so we haven't accepted it. An agent will check it and reply here.`,
+    body: `A payment for order #${order.number} didn't arrive in naira as we expected, so we haven't accepted it. An agent will check it and reply here.`,
   });
 }
 
@@ -57,7 +57,7 @@ async function applyPayment(transaction, { id: orderId }, paidKobo) {
 }
 
 async function recordSuccess(transaction, { order, attempt, charge }) {
-  const { amountKobo } = attempt;
+  const { amountKobo, requestedAmountKobo } = charge;
   await postEntries(transaction, {
     kind: "payment",
     orderId: order.id,
@@ -68,19 +68,11 @@ async function recordSuccess(transaction, { order, attempt, charge }) {
     ],
   });
 
-  const isPaymentNeeded = order.paidKobo === 0 && !order.pickedUpAt && !order.endedAt;
-  await updateAttempt(transaction, attempt, isPaymentNeeded ? "paid" : "surplus", charge);
-  if (isPaymentNeeded) await applyPayment(transaction, order, amountKobo);
-  else await refundSurplusAttempt(transaction, order, attempt);
-}
-
-function matchesAttempt(charge, attempt) {
-  return (
-    charge.isExpectedDomain &&
-    charge.currency === "NGN" &&
-    charge.amountKobo === attempt.amountKobo &&
-    charge.requestedAmountKobo === attempt.amountKobo
-  );
+  const isExpectedAmount = amountKobo === attempt.amountKobo && requestedAmountKobo === attempt.amountKobo;
+  const paysOrder = isExpectedAmount && order.paidKobo === 0 && !order.pickedUpAt && !order.endedAt;
+  await updateAttempt(transaction, attempt, paysOrder ? "paid" : "surplus", charge);
+  if (paysOrder) await applyPayment(transaction, order, amountKobo);
+  else await refundSurplusAttempt(transaction, order, { id: attempt.id, amountKobo });
 }
 
 /** Applies a charge from a signed webhook or a verify call. Repeated and out-of-order reports are harmless. */
@@ -98,6 +90,7 @@ export function recordCharge(context, charge) {
     const report = { order, attempt, charge };
     if (charge.status === "failed") return recordFailure(transaction, report);
     if (charge.status !== "success") return;
-    return matchesAttempt(charge, attempt) ? recordSuccess(transaction, report) : recordMismatch(transaction, report);
+    const isBookable = charge.isExpectedDomain && charge.currency === "NGN";
+    return isBookable ? recordSuccess(transaction, report) : recordMismatch(transaction, report);
   });
 }

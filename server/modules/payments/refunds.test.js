@@ -1,5 +1,5 @@
-import { expect } from "vitest";
-import { createOrderFixture, getLedgerBalances, getOrder, listRows } from "../../test/orderFixtures.js";
+import { expect, vi } from "vitest";
+import { createOrderFixture, getLedgerBalances, getOrder, listRows, startPayment } from "../../test/orderFixtures.js";
 import { test } from "../../test/serverTest.js";
 
 async function createCancelledOrder(server) {
@@ -56,4 +56,27 @@ test.for([
   const { customer } = await createCancelledOrder(server);
   await settleRefund(server, status);
   expect(await listRows(server, "tickets")).toMatchObject([{ userId: customer.id, subject }]);
+});
+
+test("a payment of the wrong amount is refunded in full", async ({ server }) => {
+  const fixture = await createOrderFixture(server, { paymentMethod: "online", stage: "pending_payment" });
+  await server.fakePaystack.completeCheckout(await startPayment(fixture), "success", { amount: 5_441_44 });
+  await server.runQueuedJobs();
+  expect(server.fakePaystack.listRefunds()).toMatchObject([{ amount: 5_441_44 }]);
+});
+
+test("a dispute opens a ticket", async ({ server }) => {
+  await createOrderFixture(server, { paymentMethod: "online" });
+  const [{ reference }] = server.fakePaystack.listTransactions();
+  await server.fakePaystack.sendWebhook({ event: "charge.dispute.create", data: { transaction: { reference } } });
+  expect(await listRows(server, "tickets")).toMatchObject([{ subject: "Payment disputed at the bank" }]);
+});
+
+test("a refund stays queued when its reply is lost and the lookup is refused", async ({ server }) => {
+  await createCancelledOrder(server);
+  vi.spyOn(globalThis, "fetch")
+    .mockRejectedValueOnce(new TypeError("fetch failed"))
+    .mockResolvedValueOnce(Response.json({ status: false, message: "Forbidden" }, { status: 403 }));
+  await server.runQueuedJobs();
+  expect(await listRows(server, "refunds")).toMatchObject([{ status: "queued" }]);
 });

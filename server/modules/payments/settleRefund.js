@@ -1,6 +1,7 @@
 import { formatNaira } from "@kawo/domain";
 import { addHours } from "date-fns/addHours";
 import { runInTransaction } from "../../database/runInTransaction.js";
+import { checkBankReferenceUnused } from "../ledger/checkBankReferenceUnused.js";
 import { postEntries } from "../ledger/postEntries.js";
 import { SYSTEM_ACTOR } from "../orders/actors.js";
 import { lockOrder } from "../orders/orderRows.js";
@@ -38,6 +39,7 @@ async function updateRefund({ database }, refund, changes) {
 
 /** Records the bank transfer that paid a cash order's refund, or one that Paystack failed. The order is locked. */
 export async function settleRefundByBank(transaction, refund, bankReference) {
+  await checkBankReferenceUnused(transaction, bankReference);
   await updateRefund(transaction, refund, { status: "processed", bankReference });
   await postRefundTransfer(transaction, { ...refund, account: "bank", bankReference });
 }

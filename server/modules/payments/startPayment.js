@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { addSeconds } from "date-fns/addSeconds";
 import { RequestError } from "../../http/errors.js";
 import { PaystackError } from "../../integrations/paystack/PaystackError.js";
+import { checkNoDeletionRequest, getUser } from "../accounts/userQueries.js";
 import { checkActionAllowed } from "../orders/orderActions.js";
 import { calculateOrderDeadline } from "../orders/orderDeadlines.js";
 import { lockOrder, updateOrder } from "../orders/orderRows.js";
@@ -17,6 +18,7 @@ export async function createPaymentAttempt(transaction, { orderId, actor }) {
   const order = await lockOrder(transaction, orderId, actor);
   checkActionAllowed(order, actor, "pay");
   await checkVendorOpen(transaction, order);
+  checkNoDeletionRequest(await getUser(transaction, order.customerId));
 
   const attempts = await database.selectFrom("paymentAttempts").select("id").where("orderId", "=", orderId).execute();
   if (attempts.length >= MAX_ATTEMPTS_PER_ORDER) {

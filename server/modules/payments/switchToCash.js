@@ -1,5 +1,5 @@
 import { RequestError } from "../../http/errors.js";
-import { lockUser } from "../accounts/userQueries.js";
+import { checkNoDeletionRequest, lockUser } from "../accounts/userQueries.js";
 import { findCustomerCashRestriction } from "../checkout/findCustomerCashRestriction.js";
 import { checkActionAllowed } from "../orders/orderActions.js";
 import { lockOrder } from "../orders/orderRows.js";
@@ -14,6 +14,7 @@ export async function switchToCash(transaction, { orderId, actor }) {
   await checkVendorOpen(transaction, order);
 
   const customer = await lockUser(transaction, order.customerId);
+  checkNoDeletionRequest(customer);
   const restriction = await findCustomerCashRestriction(transaction, customer, order.totalKobo);
   if (restriction) throw new RequestError(409, "payment_method_not_allowed", restriction);
   await placeCashOrder(transaction, { orderId, actor });

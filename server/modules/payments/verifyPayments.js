@@ -4,6 +4,8 @@ import { OPEN_ATTEMPT_STATUSES, recordCharge } from "./recordCharge.js";
 
 export const FIRST_VERIFY_DELAY_SECONDS = 30;
 const BATCH_SIZE = 20;
+// Older attempts are left to the webhook and the periodic check, so that one request makes few calls to Paystack.
+const RECENT_ATTEMPT_COUNT = 3;
 
 /** Returns false when Paystack gave no answer. The attempt then stays open and is verified again later. */
 async function verifyAttempt(context, { reference }) {
@@ -25,6 +27,8 @@ export async function verifyOrderPayments(context, orderId) {
     .where("orderId", "=", orderId)
     .where("status", "in", OPEN_ATTEMPT_STATUSES)
     .where("authorizationUrl", "is not", null)
+    .orderBy("createdAt", "desc")
+    .limit(RECENT_ATTEMPT_COUNT)
     .execute();
   await Promise.all(attempts.map((attempt) => verifyAttempt(context, attempt)));
 }

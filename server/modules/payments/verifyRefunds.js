@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { recordPaystackRefund } from "./settleRefund.js";
 
 const BATCH_SIZE = 50;
@@ -23,7 +24,8 @@ export function verifyTransactionRefunds(context, transactionReference) {
   return verifyRefunds(context, refundQuery);
 }
 
-/** Finds outcomes whose webhook was lost. */
+/** Finds outcomes whose webhook was lost. The random order keeps refunds that cannot be read from blocking others. */
 export function verifyDueRefunds(context) {
-  return verifyRefunds(context, context.database.selectFrom("refunds").where("verifyAt", "<=", context.clock.now()));
+  const dueRefunds = context.database.selectFrom("refunds").where("verifyAt", "<=", context.clock.now());
+  return verifyRefunds(context, dueRefunds.orderBy(sql`random()`));
 }

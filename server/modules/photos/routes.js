@@ -1,8 +1,8 @@
 import * as z from "zod";
 import { createNotFoundError } from "../../http/errors.js";
 import { idParamsSchema } from "../../http/schemas.js";
+import { registerUploadRoute } from "../../http/uploads.js";
 import { savePhoto } from "./savePhoto.js";
-import { registerUploadRoute } from "./uploads.js";
 
 const IMAGE_COLUMNS = { list: "listImage", detail: "detailImage" };
 // Image requests carry no session, and many customers share a carrier's IP address.

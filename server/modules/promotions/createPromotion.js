@@ -1,8 +1,8 @@
-import { toLagosTime } from "@kawo/domain";
 import { addDays } from "date-fns/addDays";
 import { max } from "date-fns/max";
 import { startOfDay } from "date-fns/startOfDay";
 import { RequestError } from "../../http/errors.js";
+import { toLagosTime } from "../../toLagosTime.js";
 import { lockStore } from "../store/lockStore.js";
 import { hasPromotionEnded, selectVendorPromotions } from "./promotionQueries.js";
 

@@ -9,6 +9,14 @@ export function selectPromotionUseCount(eb) {
     .where("orders.status", "not in", ["rejected", "cancelled"]);
 }
 
+/** Unpaid orders cost nothing, so one customer's may hold only one use of a limited promotion. */
+function hasUseLeft(eb, customerId) {
+  const unpaidUseCount = selectPromotionUseCount(eb)
+    .where("orders.customerId", "=", customerId)
+    .where("orders.status", "=", "pending_payment");
+  return eb("maxUseCount", ">", selectPromotionUseCount(eb)).and(unpaidUseCount, "=", 0);
+}
+
 /** Selects the promotions that are running at `now` and that `customerId` may still use. */
 export function selectLivePromotions(database, { customerId, now }) {
   return database
@@ -17,7 +25,7 @@ export function selectLivePromotions(database, { customerId, now }) {
     .where("active", "=", true)
     .where("startsAt", "<=", now)
     .where((eb) => eb("endsAt", "is", null).or("endsAt", ">", now))
-    .where((eb) => eb("maxUseCount", "is", null).or("maxUseCount", ">", selectPromotionUseCount(eb)))
+    .where((eb) => eb("maxUseCount", "is", null).or(hasUseLeft(eb, customerId)))
     .where((eb) =>
       eb("maxUsesPerCustomer", "is", null).or(
         "maxUsesPerCustomer",

@@ -18,7 +18,8 @@ async function lockUserByEmail({ database }, email) {
     .limit(1)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  if (user?.phone && !user.deletionRequestedAt) return user;
+  // An agent cannot act on their own shop, so adding one would shield the shop from them.
+  if (user?.phone && !user.deletionRequestedAt && !user.roles.includes("support")) return user;
   throw new RequestError(404, "account_not_found", "No Kawo account uses that email. Ask them to sign up first.");
 }
 

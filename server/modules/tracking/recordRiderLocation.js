@@ -1,7 +1,6 @@
 import { calculateDistanceMeters, SECOND_MS } from "@kawo/domain";
 import { min } from "date-fns/min";
 import { subDays } from "date-fns/subDays";
-import { selectActiveDeliveries } from "./deliveryQueries.js";
 import { updateDelivery } from "./updateDelivery.js";
 
 const MAX_METERS_PER_SECOND = 150 / 3.6;
@@ -18,9 +17,7 @@ function isPlausible(location, delivery) {
 
 /** Applies a position to the rider's active job. Without a job it is discarded, and the phone stops sending. */
 export async function recordRiderLocation(context, { riderId, location }) {
-  const delivery = await selectActiveDeliveries(context.database)
-    .where("trackedRiderId", "=", riderId)
-    .executeTakeFirst();
+  const delivery = await context.deliveryStore.findRiderDelivery(riderId);
   if (!delivery) return { isOnJob: false };
 
   // A time in the future would make every later position look out of order.

@@ -1,5 +1,4 @@
 import { addSeconds } from "date-fns/addSeconds";
-import { sql } from "kysely";
 import { calculateEta } from "./calculateEta.js";
 import { getDisplayedPolyline, toTrackingUpdate } from "./deliveryQueries.js";
 import { followRoute } from "./followRoute.js";
@@ -17,25 +16,6 @@ async function calculateRouteAndEta(context, delivery, position) {
     context.logger.error({ err: error, orderId: delivery.orderId }, "Routing failed, so the ETA is stale");
     return { etaQuality: "stale" };
   }
-}
-
-/** Writes `changes` and the history row for `location` in one statement, unless the row changed after it was read. */
-async function saveDelivery({ database }, delivery, changes, location) {
-  const { orderId, revision } = delivery;
-  const savedRow = await database
-    .with("saved", (query) =>
-      query
-        .updateTable("deliveries")
-        .set(changes)
-        .where("orderId", "=", orderId)
-        .where("revision", "=", revision)
-        .returning(["trackedRiderId", "orderId", "lat", "lng", "heading", "recordedAt"]),
-    )
-    .with("history", () => sql`(insert into rider_locations select * from saved where ${Boolean(location)})`)
-    .selectFrom("saved")
-    .select("orderId")
-    .executeTakeFirst();
-  return Boolean(savedRow);
 }
 
 function publishDelivery({ realtime }, previousDelivery, delivery) {
@@ -56,10 +36,11 @@ export async function updateDelivery(context, delivery, location) {
     ...(location && { ...location, receivedAt: now }),
     ...(await calculateRouteAndEta(context, delivery, position)),
     refreshAt: addSeconds(now, ETA_REFRESH_SECONDS),
+    orderId: delivery.orderId,
     revision: delivery.revision + 1,
   };
 
-  const isSaved = await saveDelivery(context, delivery, changes, location);
+  const isSaved = await context.deliveryStore.saveChanges(changes);
   if (isSaved) publishDelivery(context, delivery, { ...delivery, ...changes });
   return isSaved;
 }

@@ -30,10 +30,8 @@ export function registerVendorRoutes(app, context) {
       querystring: listQuerySchema.extend({ category: z.enum(VENDOR_CATEGORIES).optional() }),
       response: { 200: vendorPageSchema },
     },
-    handler: ({ user, query: { category, cursor, ...point } }) => {
-      const filter = category && ((eb) => eb("category", "=", category));
-      return listVendors(context, { customerId: user.id, point, filter, cursor });
-    },
+    handler: ({ user, query: { category, cursor, ...point } }) =>
+      listVendors(context, { customerId: user.id, point, category, cursor }),
   });
 
   app.get("/search", {

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { matchSearchText } from "../../database/matchSearchText.js";
-import { listVendors } from "./listVendors.js";
+import { listVendors, prepareCandidateQuery } from "./listVendors.js";
 
 const ITEMS_PER_VENDOR = 3;
 
@@ -30,14 +30,13 @@ function listMatchingItems({ database }, vendorIds, query) {
 
 /** Lists the open vendors that deliver to `point` and match `query` by name or by an item, with those items. */
 export async function searchVendors(context, { query, ...listOptions }) {
-  const page = await listVendors(context, {
-    ...listOptions,
-    filter: (eb) =>
-      eb.or([
-        matchSearchText("vendors.searchText", query),
-        eb.exists(selectMatchingItems(eb, query).select("items.vendorId")),
-      ]),
-  });
+  const fetchCandidates = prepareCandidateQuery((eb) =>
+    eb.or([
+      matchSearchText("vendors.searchText", query),
+      eb.exists(selectMatchingItems(eb, query).select("items.vendorId")),
+    ]),
+  );
+  const page = await listVendors(context, { ...listOptions, fetchCandidates });
   const vendorIds = page.rows.map((vendor) => vendor.id);
   const items = await listMatchingItems(context, vendorIds, query);
   const rows = page.rows.map((vendor) => ({ ...vendor, items: items.filter((item) => item.vendorId === vendor.id) }));

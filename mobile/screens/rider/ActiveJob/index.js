@@ -19,7 +19,7 @@ export function ActiveJobScreen({ navigation }) {
   if (!job) return null;
   const isPickedUp = job.status === "picked_up";
   const pill = isPickedUp ? (
-    <MapPill title={`Deliver to ${job.customer.firstName}`} subtitle={job.addressSnapshot.line} />
+    <MapPill title={`Deliver to ${job.customer.firstName}`} subtitle={job.addressSnapshot.area} />
   ) : (
     <MapPill title={`Pick up at ${job.vendor.name}`} subtitle={job.vendor.addressLine} />
   );

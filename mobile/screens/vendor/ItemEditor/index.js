@@ -55,11 +55,12 @@ export function ItemEditorScreen({ navigation, route }) {
     >
       <ScrollContent>
         {category === "pharmacy" && <Banner tone="info" message="List only items that need no prescription." />}
+        {/* First, because a phone with little memory can restart the app behind the camera and lose what was typed. */}
+        <PhotoField control={control} name="photoId" label="Photo (optional)" category={category} />
         <SectionField control={control} />
         <FormField control={control} name="name" label="Name" />
         <MoneyField control={control} name="priceKobo" label="Price" />
         <FormField control={control} name="description" label="Description (optional)" multiline />
-        <PhotoField control={control} name="photoId" label="Photo (optional)" category={category} />
         <StockField control={control} />
         <OptionGroupsField control={control} />
         {isSaved && !formState.isDirty && (

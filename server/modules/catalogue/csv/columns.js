@@ -1,3 +1,5 @@
+const MAX_HEADING_LENGTH = 100;
+
 /** The headings that an import accepts for each column. An export writes the first one. */
 export const COLUMN_HEADINGS = {
   section: ["Section", "Section name", "Category", "Category name", "Menu section"],
@@ -12,6 +14,7 @@ export const COLUMN_HEADINGS = {
 /** Ignores case, spacing, punctuation and a naira unit, so that "PRICE (NGN)" equals "Price". */
 function createHeadingKey(heading) {
   return heading
+    .slice(0, MAX_HEADING_LENGTH)
     .normalize("NFKC")
     .toLowerCase()
     .replace("(n)", "")

@@ -1,6 +1,6 @@
 import { CSV_TOO_LARGE_MESSAGE } from "@kawo/domain";
 import * as z from "zod";
-import { registerUploadRoute } from "../../photos/uploads.js";
+import { registerUploadRoute } from "../../../http/uploads.js";
 import { exportCatalogue, formatCatalogueTemplate } from "./exportCatalogue.js";
 import { importCatalogue, previewImport } from "./importCatalogue.js";
 

@@ -1,4 +1,4 @@
-import { runInTransaction } from "../../../database/runInTransaction.js";
+import { runIdempotently } from "../../../http/idempotency.js";
 import { idParamsSchema, noContentResponse } from "../../../http/schemas.js";
 import { createActor } from "../actors.js";
 
@@ -6,7 +6,7 @@ const ACCESS_RULES = { customer: "customer", vendor: "vendorStaff", rider: "ride
 
 /**
  * Returns the options of a route that acts on the order `:id`. It calls
- * `run(transaction, { orderId, actor, ...body })` in one transaction and answers 204.
+ * `run(transaction, { orderId, actor, ...body })` in one transaction, once per Idempotency-Key, and answers 204.
  */
 export function createActionRoute(context, { role, summary, body, run }) {
   return {
@@ -15,7 +15,9 @@ export function createActionRoute(context, { role, summary, body, run }) {
     handler: async (request, reply) => {
       const fields = body ? request.body : {};
       const input = { ...fields, orderId: request.params.id, actor: createActor(role, request.user) };
-      await runInTransaction(context, (transaction) => run(transaction, input));
+      await runIdempotently(context, request, async (transaction) => {
+        await run(transaction, input);
+      });
       reply.status(204);
     },
   };

@@ -1,5 +1,5 @@
 import { failedDeliverySchema, handoverSchema, reasonSchema } from "@kawo/domain";
-import { runInTransaction } from "../../../database/runInTransaction.js";
+import { runIdempotently } from "../../../http/idempotency.js";
 import { createPageSchema, idParamsSchema, noContentResponse, pageQuerySchema } from "../../../http/schemas.js";
 import { releaseJob } from "../../dispatch/unassignRider.js";
 import { createActor } from "../actors.js";
@@ -40,10 +40,10 @@ export function registerRiderOrderRoutes(app, context) {
       body: handoverSchema,
       response: noContentResponse,
     },
-    handler: async ({ user, params, body }, reply) => {
-      const input = { ...body, orderId: params.id, actor: createActor(role, user) };
+    handler: async (request, reply) => {
+      const input = { ...request.body, orderId: request.params.id, actor: createActor(role, request.user) };
       await verifyDeliveryCode(context, input);
-      await runInTransaction(context, (transaction) => deliverOrder(transaction, input));
+      await runIdempotently(context, request, (transaction) => deliverOrder(transaction, input));
       reply.status(204);
     },
   });

@@ -10,9 +10,6 @@ import { checkInputLimits } from "../checkInputLimits.js";
 export async function issueRefund(transaction, { order, ...input }) {
   checkInputLimits(createRefundSchema(order), input);
   const { amountKobo, bearer, bankReference } = input;
-  if (order.refunds.some((refund) => refund.bankReference === bankReference)) {
-    throw new RequestError(409, "bank_reference_used", "That bank transfer is already recorded on this order.");
-  }
   await refundOrder(transaction, order, { cause: "support", amountKobo, bearer, bankReference });
 }
 

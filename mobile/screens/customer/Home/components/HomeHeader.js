@@ -1,4 +1,3 @@
-import { toLagosTime } from "@kawo/domain";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { Header } from "../../../../components/layout/index.js";
@@ -6,13 +5,14 @@ import { Column, Icon, IconButton, Text, Touchable } from "../../../../component
 import { colors, radii, sizes, spacing } from "../../../../constants/theme.js";
 import { useCart } from "../../../../hooks/customer/useCart.js";
 import { useUser } from "../../../../hooks/shared/useAccount.js";
+import { toLagosWallClock } from "../../../../utils/format.js";
 import { formatItemCount } from "../../../../utils/orderLines.js";
 import { getServerNow } from "../../../../utils/serverClock.js";
 import { AddressPill } from "./AddressPill.js";
 import { CategoryChips } from "./CategoryChips.js";
 
 function getGreeting() {
-  const hour = toLagosTime(getServerNow()).getHours();
+  const hour = toLagosWallClock(getServerNow()).getHours();
   if (hour < 12) return "Good morning,";
   return hour < 17 ? "Good afternoon," : "Good evening,";
 }

@@ -1,6 +1,7 @@
 import { formatNaira } from "@kawo/domain";
 import { useEffect } from "react";
 import { Header, Screen, ScrollContent } from "../../../../components/layout/index.js";
+import { GetHelpButton } from "../../../../components/orders/GetHelpButton.js";
 import { ReceiptCard } from "../../../../components/orders/ReceiptCard.js";
 import { Banner, Button } from "../../../../components/ui/index.js";
 import { useSwitchToCash } from "../../../../hooks/customer/useOrders.js";
@@ -58,6 +59,7 @@ export function Payment({ order, startsPayment }) {
           message="Already sent a transfer? This page updates by itself when it arrives."
         />
         <ReceiptCard order={order} />
+        <GetHelpButton orderId={order.id} />
         <CancelOrderButton order={order} variant="plain" />
       </ScrollContent>
     </Screen>

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { OrderMapScreen } from "../../../../components/map/OrderMapScreen.js";
 import { GetHelpButton } from "../../../../components/orders/GetHelpButton.js";
 import { PaymentBadge } from "../../../../components/orders/PaymentBadge.js";
-import { Button, Column, Divider, ListRow, Row, Text } from "../../../../components/ui/index.js";
+import { Banner, Button, Column, Divider, ListRow, Row, Text } from "../../../../components/ui/index.js";
 import { CATEGORY_APPEARANCE, VEHICLE_APPEARANCE } from "../../../../constants/labels.js";
 import { useMaskedCall } from "../../../../hooks/shared/useMaskedCall.js";
 import { formatItemCount } from "../../../../utils/orderLines.js";
@@ -16,6 +16,7 @@ import { StatusTimeline } from "./StatusTimeline.js";
 
 export function Tracking({ order }) {
   const callRider = useMaskedCall(order.id);
+  const removedNames = order.lines.flatMap((line) => (line.isRemoved ? line.nameSnapshot : [])).join(", ");
   return (
     <OrderMapScreen order={order} pill={<StatusPill order={order} />}>
       <Row>
@@ -23,6 +24,7 @@ export function Tracking({ order }) {
         <DeliveryCode code={order.deliveryCode} />
       </Row>
       <StatusTimeline status={order.status} />
+      {removedNames !== "" && <Banner message={`Unavailable, so you don't pay for it: ${removedNames}`} />}
       <Divider />
       <OrderSummary order={order} />
       <Row>

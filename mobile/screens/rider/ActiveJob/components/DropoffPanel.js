@@ -25,7 +25,7 @@ export function DropoffPanel({ job }) {
   return (
     <>
       <JobToolbar job={job} destination={job.addressSnapshot} />
-      {directions !== "" && <Banner tone="control" icon="sign-direction" message={directions} />}
+      <Banner tone="control" icon="sign-direction" title={job.addressSnapshot.line} message={directions} />
       <Text variant="heading">Ask {job.customer.firstName} for the delivery code</Text>
       {job.isCodeLocked ? (
         <Banner

@@ -1,6 +1,6 @@
 import multipart from "@fastify/multipart";
 import { MAX_UPLOAD_BYTES } from "@kawo/domain";
-import { RequestError } from "../../http/errors.js";
+import { RequestError } from "./errors.js";
 
 const MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
