@@ -8,7 +8,7 @@ import { getVendorAvailability } from "./getVendorAvailability.js";
 import { includeCandidateZones, includeOpeningHours, selectCandidateZones } from "./vendorQueries.js";
 
 const PAGE_SIZE = 10;
-const FIRST_BATCH_SIZE = 16;
+const FIRST_BATCH_SIZE = 11;
 const BATCH_GROWTH_FACTOR = 2;
 const SORT_KEYS = ["distance", "id"];
 
@@ -22,6 +22,7 @@ export function prepareCandidateQuery(filter) {
       .select(["id", "name", "category", "logoUrl", "rating", "ratingCount", "prepMinutes", "status", "isOpenOverride"])
       .select(distance.as("distance"))
       .where("status", "=", "active")
+      .where("isOpenOverride", "=", parameter("isOpenOverride"))
       .where("category", "=", sql`coalesce(${parameter("category")}, category)`)
       .where("id", "=", sql`any(array${selectCandidateZones(database, point).select("vendorId")})`)
       .where(sql`(${distance}, id)`, ">", sql`(${parameter("afterDistance")}, ${parameter("afterId")})`)
@@ -51,12 +52,12 @@ const fetchAllCandidates = prepareCandidateQuery();
 
 /** Yields the vendors with a zone that contains `point`, nearest first, reading only as many as are consumed. */
 async function* iterateServingVendors({ database, clock }, options) {
-  const { customerId, point, category, cursor, fetchCandidates = fetchAllCandidates } = options;
+  const { customerId, point, category, cursor, isOpenOverride, fetchCandidates = fetchAllCandidates } = options;
   const now = clock.now();
   let [afterDistance, afterId] = cursor ? decodeCursor(cursor, SORT_KEYS) : [-1, null];
 
   for (let batchSize = FIRST_BATCH_SIZE; ; batchSize *= BATCH_GROWTH_FACTOR) {
-    const values = { ...point, customerId, category, now, afterDistance, afterId, batchSize };
+    const values = { ...point, customerId, category, isOpenOverride, now, afterDistance, afterId, batchSize };
     const candidates = await fetchCandidates(database, values);
     for (const vendor of candidates) {
       const zone = findServingZone(vendor.zones, point);
@@ -67,6 +68,11 @@ async function* iterateServingVendors({ database, clock }, options) {
   }
 }
 
+async function isServedBySwitchedOffVendor(context, options) {
+  const { done } = await iterateServingVendors(context, { ...options, isOpenOverride: false }).next();
+  return !done;
+}
+
 /**
  * Lists a page of the open vendors that deliver to `options.point`. For an empty list, `isServed` says whether
  * closed ones do, and `firstToOpen` which of them opens first.
@@ -74,17 +80,16 @@ async function* iterateServingVendors({ database, clock }, options) {
 export async function listVendors(context, options) {
   const openVendors = [];
   const closedVendors = [];
-  for await (const vendor of iterateServingVendors(context, options)) {
+  for await (const vendor of iterateServingVendors(context, { ...options, isOpenOverride: true })) {
     (vendor.isOpen ? openVendors : closedVendors).push(vendor);
-    if (openVendors.length > PAGE_SIZE) break;
+    if (openVendors.length === PAGE_SIZE) break;
   }
 
-  const rows = openVendors.slice(0, PAGE_SIZE);
-  const [firstToOpen] = closedVendors.filter((vendor) => vendor.opensAt).sort((a, b) => a.opensAt - b.opensAt);
+  const [firstToOpen = null] = closedVendors.filter((vendor) => vendor.opensAt).sort((a, b) => a.opensAt - b.opensAt);
   return {
-    rows,
-    nextCursor: openVendors.length > PAGE_SIZE ? encodeCursor(rows.at(-1), SORT_KEYS) : null,
-    isServed: rows.length + closedVendors.length > 0,
-    firstToOpen: rows.length === 0 ? (firstToOpen ?? null) : null,
+    rows: openVendors,
+    nextCursor: openVendors.length === PAGE_SIZE ? encodeCursor(openVendors.at(-1), SORT_KEYS) : null,
+    isServed: openVendors.length + closedVendors.length > 0 || (await isServedBySwitchedOffVendor(context, options)),
+    firstToOpen: openVendors.length === 0 ? firstToOpen : null,
   };
 }

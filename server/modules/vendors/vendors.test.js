@@ -36,6 +36,11 @@ test("names the first vendor to open when all are closed", async ({ server }) =>
   });
 });
 
+test('a point whose only vendor is "closed now" is still served', async ({ server }) => {
+  await createVendor(server, { isOpenOverride: false });
+  expect(await getAsCustomer(server, "/vendors")).toMatchObject({ rows: [], isServed: true, firstToOpen: null });
+});
+
 test("omits a suspended vendor", async ({ server }) => {
   await createVendor(server, { status: "suspended" });
   expect(listNames(await getAsCustomer(server, "/vendors"))).toEqual([]);
