@@ -1,4 +1,4 @@
-import { createActor } from "@kawo/server/integrations/valhalla/createActor.js";
+import { createValhallaActor } from "@kawo/server/integrations/valhalla/createValhallaActor.js";
 import { VectorTile } from "@mapbox/vector-tile";
 import { PbfReader } from "pbf";
 
@@ -30,7 +30,7 @@ function decodeRoads(tileBuffer) {
 
 /** Adds `GET /roads/:z/:x/:y`: the roads of one map tile, in coordinates from 0 to `extent`, origin at the top left. */
 export function registerRoadMapRoutes(app, { tilesDirectory }) {
-  const actor = createActor(tilesDirectory);
+  const actor = createValhallaActor(tilesDirectory);
 
   app.get(
     "/roads/:z/:x/:y",

@@ -5,9 +5,9 @@ import { io } from "socket.io-client";
 import { createTestIdToken } from "../accounts.js";
 import { readDemoVendors, SIMULATED_CUSTOMER, SIMULATED_RIDERS } from "../seed/demoData.js";
 import { createApiCaller } from "./createApiCaller.js";
-import { playCustomer } from "./playCustomer.js";
-import { playRider } from "./playRider.js";
-import { playVendor } from "./playVendor.js";
+import { simulateCustomer } from "./simulateCustomer.js";
+import { simulateRider } from "./simulateRider.js";
+import { simulateVendor } from "./simulateVendor.js";
 
 const TICK_MS = 2 * SECOND_MS;
 
@@ -26,8 +26,8 @@ async function signInRider(apiUrl, account) {
   };
 }
 
-/** Lists the users who have the app open. */
-function listPeople({ realtime, database }) {
+/** Lists the users with a connected socket, except the simulated ones. */
+function listConnectedUsers({ realtime, database }) {
   const userIds = [...realtime.io.sockets.sockets.values()]
     .filter((socket) => !socket.handshake.auth.isSimulated)
     .map((socket) => socket.data.userId);
@@ -40,8 +40,8 @@ function listPeople({ realtime, database }) {
 }
 
 /**
- * Plays, through the public API, the vendors and riders whom nobody has signed in as, and a customer who gives work
- * to those whom somebody has. It reads `context` only to see who is present and to hear a customer's delivery code.
+ * Simulates, through the public API, each vendor and rider that has no connected user, and a customer who places
+ * orders for those that have one. It reads `context` only to list the connected users and to get delivery codes.
  * Returns the function that stops it.
  */
 export async function startSimulator(apiUrl, context) {
@@ -49,7 +49,7 @@ export async function startSimulator(apiUrl, context) {
   const owners = await Promise.all(readDemoVendors().map((vendor) => signIn(apiUrl, vendor.owner)));
   const riders = await Promise.all(SIMULATED_RIDERS.map((account) => signInRider(apiUrl, account)));
 
-  async function askForCode(orderId) {
+  async function getDeliveryCode(orderId) {
     const order = await context.database
       .selectFrom("orders")
       .select("deliveryCode")
@@ -58,27 +58,27 @@ export async function startSimulator(apiUrl, context) {
     return order.deliveryCode;
   }
 
-  async function playTurn() {
-    const people = await listPeople(context);
-    const staffedVendorIds = people.filter((person) => person.activeRole === "vendor").map((person) => person.vendorId);
-    const isPersonRiding = people.some((person) => person.online);
-    const freeRiders = riders.filter((rider) => !people.some((person) => person.id === rider.id));
+  async function runTick() {
+    const connectedUsers = await listConnectedUsers(context);
+    const staffedVendorIds = connectedUsers.filter((user) => user.activeRole === "vendor").map((user) => user.vendorId);
+    const isHumanRiderOnline = connectedUsers.some((user) => user.online);
+    const freeRiders = riders.filter((rider) => !connectedUsers.some((user) => user.id === rider.id));
 
     await Promise.all([
-      ...owners.filter((owner) => !staffedVendorIds.includes(owner.vendorId)).map(playVendor),
-      ...freeRiders.map((rider) => playRider(rider, { isYielding: isPersonRiding, askForCode })),
-      (staffedVendorIds.length > 0 || isPersonRiding) && playCustomer(customer, staffedVendorIds),
+      ...owners.filter((owner) => !staffedVendorIds.includes(owner.vendorId)).map(simulateVendor),
+      ...freeRiders.map((rider) => simulateRider(rider, { isHumanRiderOnline, getDeliveryCode })),
+      (staffedVendorIds.length > 0 || isHumanRiderOnline) && simulateCustomer(customer, staffedVendorIds),
     ]);
   }
 
   let isStopped = false;
-  async function playUntilStopped() {
+  async function runUntilStopped() {
     while (!isStopped) {
-      await playTurn().catch((error) => isStopped || console.warn(`Simulator: ${error.message}`));
+      await runTick().catch((error) => isStopped || console.warn(`Simulator: ${error.message}`));
       await sleep(TICK_MS, null, { ref: false });
     }
   }
-  playUntilStopped();
+  runUntilStopped();
 
   return function stopSimulator() {
     isStopped = true;

@@ -10,13 +10,13 @@ import { registerAccessControl } from "./accessControl.js";
 const ROLE_RULES = ["vendorStaff", "vendorOwner", "rider", "support"];
 
 /** Lists the routes that do not answer `client` with `expectedStatusCode`. */
-async function listUnexpectedAnswers(client, routes, scenario, expectedStatusCode) {
-  const answers = [];
+async function listUnexpectedResponses(client, routes, scenario, expectedStatusCode) {
+  const responses = [];
   for (const route of routes) {
     const { statusCode } = await requestRoute(client, route, scenario);
-    if (statusCode !== expectedStatusCode) answers.push(`${route.name}: ${statusCode}`);
+    if (statusCode !== expectedStatusCode) responses.push(`${route.name}: ${statusCode}`);
   }
-  return answers;
+  return responses;
 }
 
 /** Lists the routes about a resource that belongs to somebody. Menus are open to all, and everything to support. */
@@ -48,9 +48,9 @@ test.for(["vendor", "rider", "support"])("every route under /%s/ requires that r
 
 test("every other route answers a signed-out request with 401", async ({ server }) => {
   const routes = listRoutes(server).filter((route) => route.access !== "public");
-  expect(await listUnexpectedAnswers(createTestClient(server), routes, await createRouteScenario(server), 401)).toEqual(
-    [],
-  );
+  expect(
+    await listUnexpectedResponses(createTestClient(server), routes, await createRouteScenario(server), 401),
+  ).toEqual([]);
 });
 
 test.for([
@@ -62,35 +62,35 @@ test.for([
 ])("a %s gets 403 from every other role's routes", async ([role, heldRules], { server }) => {
   const scenario = await createRouteScenario(server);
   const routes = listRoutes(server).filter(({ access }) => ROLE_RULES.includes(access) && !heldRules.includes(access));
-  expect(await listUnexpectedAnswers(scenario.users[role], routes, scenario, 403)).toEqual([]);
+  expect(await listUnexpectedResponses(scenario.users[role], routes, scenario, 403)).toEqual([]);
 });
 
 test("a user without a phone number gets 403 from every customer route", async ({ server }) => {
   const user = await createUser(server, { phone: null });
   const routes = listRoutes(server).filter((route) => route.access === "customer");
-  expect(await listUnexpectedAnswers(user, routes, await createRouteScenario(server), 403)).toEqual([]);
+  expect(await listUnexpectedResponses(user, routes, await createRouteScenario(server), 403)).toEqual([]);
 });
 
 test("another user of the right role gets 404 where the owner does not", { timeout: 300_000 }, async ({ server }) => {
   for (const route of listOwnedResourceRoutes(server)) {
     await server.reset();
-    const { users: strangers } = await createRouteScenario(server);
+    const { users: otherUsers } = await createRouteScenario(server);
     const scenario = await createRouteScenario(server);
-    const strangerResponse = await requestRoute(strangers[route.access], route, scenario);
+    const otherUserResponse = await requestRoute(otherUsers[route.access], route, scenario);
     const ownerResponse = await requestRoute(scenario.users[route.access], route, scenario);
-    expect.soft(strangerResponse.statusCode, route.name).toBe(404);
+    expect.soft(otherUserResponse.statusCode, route.name).toBe(404);
     expect.soft([200, 204, 409], route.name).toContain(ownerResponse.statusCode);
   }
 });
 
 test("no list shows another user's resources", async ({ server }) => {
-  const { users: strangers } = await createRouteScenario(server);
+  const { users: otherUsers } = await createRouteScenario(server);
   const scenario = await createRouteScenario(server);
   const routes = listRoutes(server).filter(
-    ({ method, path, access }) => method === "GET" && strangers[access] && !/^\/(support|vendors|search)/.test(path),
+    ({ method, path, access }) => method === "GET" && otherUsers[access] && !/^\/(support|vendors|search)/.test(path),
   );
   for (const route of routes) {
-    const { body } = await requestRoute(strangers[route.access], route, scenario);
+    const { body } = await requestRoute(otherUsers[route.access], route, scenario);
     expect
       .soft(JSON.stringify(body), route.name)
       .not.toMatch(new RegExp(Object.values(scenario.idsByCollection).join("|")));
@@ -114,9 +114,9 @@ test.for(["customer", ...ROLE_RULES])(
 );
 
 test("an order's events reach no other user", async ({ server }) => {
-  const { users: strangers } = await createRouteScenario(server);
+  const { users: otherUsers } = await createRouteScenario(server);
   const sockets = await Promise.all(
-    ["customer", "vendorStaff", "rider"].map((role) => strangers[role].connectSocket()),
+    ["customer", "vendorStaff", "rider"].map((role) => otherUsers[role].connectSocket()),
   );
   await createRouteScenario(server);
 

@@ -47,9 +47,9 @@ test("a body over 256 KB returns 413", async ({ server }) => {
 });
 
 test("the rate limit applies to a user, not to their IP address", async ({ server }) => {
-  const [user, neighbour] = [await createUser(server), await createUser(server)];
+  const [user, otherUser] = [await createUser(server), await createUser(server)];
   await Promise.all(Array.from({ length: RATE_LIMIT }, () => user.get("/me")));
-  const responses = [await user.request("GET", "/addresses"), await neighbour.request("GET", "/addresses")];
+  const responses = [await user.request("GET", "/addresses"), await otherUser.request("GET", "/addresses")];
   expect(responses).toMatchObject([{ statusCode: 429, body: { code: "rate_limited" } }, { statusCode: 200 }]);
 });
 

@@ -57,7 +57,7 @@ export const NO_MONEY_VIOLATIONS = {
   paystackDifferenceKobo: 0,
 };
 
-/** Checks the books against the fake Paystack. Call it when no webhook or refund job is outstanding. */
+/** Checks the ledger against the fake Paystack. Call it when no webhook or refund job is outstanding. */
 export async function findMoneyViolations(server) {
   const { paystack = 0 } = await getLedgerBalances(server);
   return {

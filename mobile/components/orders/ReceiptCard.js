@@ -1,6 +1,6 @@
 import { Card, Divider, Row, Text } from "../ui/index.js";
 import { OrderLines } from "./OrderLines.js";
-import { PaymentBadge } from "./PaymentBadge.js";
+import { PaymentStatusBadge } from "./PaymentStatusBadge.js";
 import { PriceBreakdown } from "./PriceBreakdown.js";
 
 export function ReceiptCard({ order }) {
@@ -10,7 +10,7 @@ export function ReceiptCard({ order }) {
         <Text role="heading" variant="heading">
           Receipt
         </Text>
-        <PaymentBadge order={order} />
+        <PaymentStatusBadge order={order} />
       </Row>
       <OrderLines lines={order.lines} />
       <Divider />

@@ -1,14 +1,14 @@
 import { MAX_PREP_MINUTES, MIN_PREP_MINUTES } from "@kawo/domain";
 import { useState } from "react";
-import { useStore } from "../../hooks/vendor/useStore.js";
 import { useVendorOrderAction } from "../../hooks/vendor/useVendorOrders.js";
+import { useVendorStore } from "../../hooks/vendor/useVendorStore.js";
 import { ReasonSheet } from "../forms/index.js";
 import { Button, Column, Divider, Row, Stepper, Text } from "../ui/index.js";
 
 export const VENDOR_REASONS = ["Out of stock", "We're too busy", "We're closing"];
 
 export function AnswerActions({ order }) {
-  const usualPrepMinutes = useStore().data?.prepMinutes ?? MIN_PREP_MINUTES;
+  const usualPrepMinutes = useVendorStore().data?.prepMinutes ?? MIN_PREP_MINUTES;
   const acceptOrder = useVendorOrderAction(order.id, "accept");
   const rejectOrder = useVendorOrderAction(order.id, "reject");
   const [chosenPrepMinutes, setChosenPrepMinutes] = useState(null);

@@ -27,7 +27,7 @@ export function useSaveAddress(addressId) {
 }
 
 /** Returns a function that asks, then deletes an address and calls `onSuccess`. */
-export function useConfirmDeleteAddress() {
+export function useConfirmAddressDeletion() {
   const dialog = useDialog();
   const deleteAddress = useApiMutation({
     createRequest: (addressId) => ({ method: "DELETE", url: `/addresses/${addressId}` }),
@@ -35,7 +35,7 @@ export function useConfirmDeleteAddress() {
     successMessage: "Address deleted",
   });
 
-  return async function confirmDeleteAddress({ id, label, line }, onSuccess) {
+  return async function confirmAddressDeletion({ id, label, line }, onSuccess) {
     const question = { title: `Delete ${label}?`, message: line, confirmLabel: "Delete", isDestructive: true };
     if (await dialog.confirm(question)) deleteAddress.mutate(id, { onSuccess });
   };

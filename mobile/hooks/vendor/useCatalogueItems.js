@@ -49,7 +49,7 @@ export function useMoveItem() {
 }
 
 /** Returns a function that asks, then deletes an item and calls `onSuccess`. */
-export function useConfirmDeleteItem() {
+export function useConfirmItemDeletion() {
   const dialog = useDialog();
   const deleteItem = useApiMutation({
     createRequest: (itemId) => ({ method: "DELETE", url: `/vendor/items/${itemId}` }),
@@ -57,7 +57,7 @@ export function useConfirmDeleteItem() {
     successMessage: "Item deleted",
   });
 
-  return async function confirmDeleteItem(item, onSuccess) {
+  return async function confirmItemDeletion(item, onSuccess) {
     const isConfirmed = await dialog.confirm({
       title: `Delete ${item.name}?`,
       message: "You can't undo this. If it will be back, mark it as out of stock instead.",

@@ -28,7 +28,7 @@ export function useMoveSection() {
 }
 
 /** Returns a function that asks, then deletes a section with its items and calls `onSuccess`. */
-export function useConfirmDeleteSection() {
+export function useConfirmSectionDeletion() {
   const dialog = useDialog();
   const deleteSection = useApiMutation({
     createRequest: (sectionId) => ({ method: "DELETE", url: `/vendor/sections/${sectionId}` }),
@@ -36,7 +36,7 @@ export function useConfirmDeleteSection() {
     successMessage: "Section deleted",
   });
 
-  return async function confirmDeleteSection({ id, name, itemCount }, onSuccess) {
+  return async function confirmSectionDeletion({ id, name, itemCount }, onSuccess) {
     const isConfirmed = await dialog.confirm({
       title: `Delete ${name}?`,
       message:

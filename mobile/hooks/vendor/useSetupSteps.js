@@ -1,4 +1,4 @@
-import { useStore } from "./useStore.js";
+import { useVendorStore } from "./useVendorStore.js";
 
 function listSetupSteps(store) {
   return [
@@ -20,7 +20,7 @@ function listSetupSteps(store) {
 
 /** Returns what a shop needs before it can take orders, as `{ steps, doneCount }`, or null once all of it is done. */
 export function useSetupSteps() {
-  const store = useStore().data;
+  const store = useVendorStore().data;
   const steps = store ? listSetupSteps(store) : [];
   const doneCount = steps.filter((step) => step.isDone).length;
   return doneCount < steps.length ? { steps, doneCount } : null;

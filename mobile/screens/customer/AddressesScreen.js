@@ -4,14 +4,14 @@ import { EmptyState, Header, QueryContent, Screen } from "../../components/layou
 import { useRefreshControl } from "../../components/layout/useRefreshControl.js";
 import { Badge, Button, Icon, ListRow, Text, Touchable } from "../../components/ui/index.js";
 import { colors, radii, spacing } from "../../constants/theme.js";
-import { useAddresses, useConfirmDeleteAddress } from "../../hooks/customer/useAddresses.js";
+import { useAddresses, useConfirmAddressDeletion } from "../../hooks/customer/useAddresses.js";
 
 const DELETE_ACTION_WIDTH = 88;
 
 export function AddressesScreen({ navigation }) {
   const query = useAddresses();
   const refreshControl = useRefreshControl(query);
-  const confirmDeleteAddress = useConfirmDeleteAddress();
+  const confirmAddressDeletion = useConfirmAddressDeletion();
 
   // The row changes colour instead of opacity when pressed, or the delete action would show through it.
   const renderAddress = ({ item: address }) => (
@@ -34,7 +34,7 @@ export function AddressesScreen({ navigation }) {
       <Touchable
         label={`Delete ${address.label}`}
         requiresNetwork
-        onPress={() => confirmDeleteAddress(address)}
+        onPress={() => confirmAddressDeletion(address)}
         style={styles.deleteAction}
       >
         <Icon name="trash-can-outline" color={colors.textOnDark} />

@@ -1,6 +1,6 @@
 import { formatPhoneNumber } from "@kawo/domain";
+import { ActiveRolePicker } from "../../components/account/ActiveRolePicker.js";
 import { ApplicationRows } from "../../components/account/ApplicationRows.js";
-import { RoleSwitcher } from "../../components/account/RoleSwitcher.js";
 import { Header, Screen, ScrollContent } from "../../components/layout/index.js";
 import { SupportRow } from "../../components/tickets/SupportRow.js";
 import { Banner, CardList, IconButton, IconCircle, ListRow } from "../../components/ui/index.js";
@@ -40,7 +40,7 @@ export function AccountScreen({ navigation }) {
             onPress={openScreen("DataDeletion")}
           />
         )}
-        {user.roles.length > 1 && <RoleSwitcher />}
+        {user.roles.length > 1 && <ActiveRolePicker />}
         <CardList>
           {user.activeRole === "customer" && (
             <ListRow icon="map-marker-outline" title="Addresses" onPress={openScreen("Addresses")} />

@@ -13,7 +13,7 @@ import {
   SectionTitle,
   Text,
 } from "../../components/ui/index.js";
-import { useSales } from "../../hooks/vendor/useStore.js";
+import { useSales } from "../../hooks/vendor/useVendorStore.js";
 import { formatLagosTime, formatQuantity } from "../../utils/format.js";
 
 function formatPeriod(days) {

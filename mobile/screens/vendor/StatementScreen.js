@@ -2,7 +2,7 @@ import { formatNaira } from "@kawo/domain";
 import { EmptyState, Header, QueryList, Screen } from "../../components/layout/index.js";
 import { AmountRow, Card, Column, Divider, ListRow, SectionTitle, Text } from "../../components/ui/index.js";
 import { colors } from "../../constants/theme.js";
-import { useStatement } from "../../hooks/vendor/useStore.js";
+import { useStatement } from "../../hooks/vendor/useVendorStore.js";
 import { formatDay, joinDetails } from "../../utils/format.js";
 
 const ENTRY_TITLES = {

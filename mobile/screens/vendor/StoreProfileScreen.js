@@ -5,10 +5,10 @@ import { Header, Screen, ScrollContent } from "../../components/layout/index.js"
 import { Button, CardList, ListRow } from "../../components/ui/index.js";
 import { PhotoField } from "../../components/vendor/PhotoField.js";
 import { useDiscardGuard } from "../../hooks/shared/useDiscardGuard.js";
-import { useSaveStoreProfile, useStore } from "../../hooks/vendor/useStore.js";
+import { useSaveStoreProfile, useVendorStore } from "../../hooks/vendor/useVendorStore.js";
 
 export function StoreProfileScreen() {
-  const { name, phone, prepMinutes, logoId, category, addressLine } = useStore().data;
+  const { name, phone, prepMinutes, logoId, category, addressLine } = useVendorStore().data;
   const saveProfile = useSaveStoreProfile();
   // Also true during the logo's upload, which a save would otherwise lose.
   const isMutating = useIsMutating() > 0;

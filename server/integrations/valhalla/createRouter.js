@@ -1,7 +1,7 @@
 import { access } from "node:fs/promises";
 import pLimit from "p-limit";
 import { convertContourToZone } from "./convertContourToZone.js";
-import { createActor } from "./createActor.js";
+import { createValhallaActor } from "./createValhallaActor.js";
 
 // Bikes use "auto" too: in Lagos "motorcycle" takes long detours and "motor_scooter" often finds no path.
 const COSTING = { costing: "auto", costing_options: { auto: { exclude_ferries: true } } };
@@ -23,7 +23,7 @@ function convertNoRouteErrorToNull(error) {
 
 /** Points are `{ lat, lng }`. A null result means no road within 500 m or no path; any other failure throws. */
 export async function createRouter({ tilesDirectory }) {
-  const actor = createActor(tilesDirectory);
+  const actor = createValhallaActor(tilesDirectory);
   const limitConcurrency = pLimit(TRAVEL_TIME_CONCURRENCY);
 
   async function getRoute(origin, destination) {

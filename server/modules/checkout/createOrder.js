@@ -8,7 +8,7 @@ import { insertOrder } from "./insertOrder.js";
 import { quoteCart } from "./quoteCart.js";
 import { quoteSchema } from "./schemas.js";
 
-/** Makes concurrent customers take turns, so that a promotion's last use goes to one of them. */
+/** Serializes concurrent orders, so that only one of them gets a promotion's last use. */
 async function lockLimitedPromotions({ database }, vendorId) {
   await database
     .selectFrom("promotions")

@@ -49,7 +49,7 @@ test("returns 409 with the first order's id when a key is reused for another car
   expect(second).toMatchObject({ statusCode: 409, body: { details: { resourceId: first.body.id } } });
 });
 
-test("returns 409 with the new total when the address is in a dearer zone than the quote's", async ({ server }) => {
+test("returns 409 with the new total for an address in a zone with a higher fee", async ({ server }) => {
   const zones = [
     { name: "Near", deliveryFeeKobo: 500_00, minOrderKobo: 0, vertices: createSquareVertices(POINTS.vendor, 0.01) },
     { name: "Far", deliveryFeeKobo: 1_500_00, minOrderKobo: 0, vertices: createSquareVertices(POINTS.vendor, 0.05) },

@@ -10,7 +10,7 @@ function toVoucherDiscount({ id, type, value }) {
   return { id, type, value, source: "voucher", label: "Voucher" };
 }
 
-function describeWinner(discount) {
+function describeAppliedDiscount(discount) {
   if (!discount) return "It takes nothing off this order.";
   return `Only one discount applies, and “${describeDiscount(discount)}” saves you at least as much.`;
 }
@@ -21,13 +21,13 @@ function findPromoCodeProblem({ promotion, discount, subtotalKobo }) {
   if (subtotalKobo < promotion.minSubtotalKobo) {
     return `Add ${formatNaira(promotion.minSubtotalKobo - subtotalKobo)} more to use this code.`;
   }
-  return describeWinner(discount);
+  return describeAppliedDiscount(discount);
 }
 
 function findVoucherProblem({ voucher, discount }) {
   if (discount?.source === "voucher") return null;
   if (!voucher) return "That voucher has been used or has expired.";
-  return `${describeWinner(discount)} You keep your voucher.`;
+  return `${describeAppliedDiscount(discount)} You keep your voucher.`;
 }
 
 /** Picks the largest of the automatic promotions, the code and the voucher, and says why the others do not apply. */

@@ -1,7 +1,7 @@
 import { calculateDistanceMeters } from "@kawo/domain";
 import Flatbush from "flatbush";
 import { formatAreaName, isInsideLocality } from "./areaNames.js";
-import { createNameKey } from "./placeWords.js";
+import { createPlaceNameKey } from "./placeWords.js";
 import { removeKnownLocalities } from "./removeKnownLocalities.js";
 
 const IMPORTED_LOCALITY_RADIUS_METERS = 3000;
@@ -55,7 +55,7 @@ function createNearestFinder(places) {
 function mergeDuplicates(places) {
   const placesByKey = new Map();
   for (const place of places.toSorted((a, b) => b.pointCount - a.pointCount)) {
-    const key = [place.kind, createNameKey(place.name), place.description].join("|");
+    const key = [place.kind, createPlaceNameKey(place.name), place.description].join("|");
     const keptPlace = placesByKey.get(key) ?? place;
     placesByKey.set(key, { ...keptPlace, aliases: [...new Set([...keptPlace.aliases, ...place.aliases])] });
   }

@@ -56,7 +56,7 @@ export function isGenericWord(word) {
 }
 
 /** Returns the same key for spellings of one name: "Wuse II" and "wuse 2", "Oba-Akran Ave" and "Oba Akran Avenue". */
-export function createNameKey(name) {
+export function createPlaceNameKey(name) {
   return splitWords(name)
     .map((word) => listWordForms(word)[0])
     .join("");

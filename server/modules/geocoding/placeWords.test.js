@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { createNameKey, splitWords } from "./placeWords.js";
+import { createPlaceNameKey, splitWords } from "./placeWords.js";
 
 test.each([
   ["IKEJA", ["ikeja"]],
@@ -15,6 +15,6 @@ test.each([
   expect(splitWords(text)).toEqual(expectedWords);
 });
 
-test.each(["Oba Akran Avenue", "oba-akran ave", "Obaakran Av."])("createNameKey normalizes %j", (name) => {
-  expect(createNameKey(name)).toBe("obaakranavenue");
+test.each(["Oba Akran Avenue", "oba-akran ave", "Obaakran Av."])("createPlaceNameKey normalizes %j", (name) => {
+  expect(createPlaceNameKey(name)).toBe("obaakranavenue");
 });

@@ -3,7 +3,7 @@ import path from "node:path";
 import { calculateDistanceMeters } from "@kawo/domain";
 import Papa from "papaparse";
 import { beforeAll, expect, test } from "vitest";
-import { createNameKey } from "./placeWords.js";
+import { createPlaceNameKey } from "./placeWords.js";
 import { readBundledPlaces } from "./readBundledPlaces.js";
 
 // A gazetteer entry beyond this distance is a namesake outside the area's city.
@@ -23,14 +23,14 @@ async function readGazetteer() {
   if (!process.env.EXTERNAL_DATA_DIRECTORY) throw new Error("EXTERNAL_DATA_DIRECTORY is not set");
   const text = await readFile(path.join(process.env.EXTERNAL_DATA_DIRECTORY, "places/nigeria-places.csv"), "utf8");
   return Papa.parse(text, { header: true, skipEmptyLines: true }).data.map((row) => ({
-    nameKeys: [row.name, ...row.alternate_names.split("|")].map(createNameKey),
+    nameKeys: [row.name, ...row.alternate_names.split("|")].map(createPlaceNameKey),
     lat: Number(row.latitude),
     lng: Number(row.longitude),
   }));
 }
 
 function measureNearestEntry(area, gazetteer) {
-  const nameKeys = new Set([area.name, ...area.aliases].map(createNameKey));
+  const nameKeys = new Set([area.name, ...area.aliases].map(createPlaceNameKey));
   const entries = gazetteer.filter((entry) => entry.nameKeys.some((nameKey) => nameKeys.has(nameKey)));
   return Math.min(...entries.map((entry) => calculateDistanceMeters(area, entry)));
 }

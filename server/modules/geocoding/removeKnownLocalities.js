@@ -1,5 +1,5 @@
 import { calculateDistanceMeters } from "@kawo/domain";
-import { createNameKey } from "./placeWords.js";
+import { createPlaceNameKey } from "./placeWords.js";
 
 const DUPLICATE_RADIUS_METERS = 10_000;
 
@@ -7,12 +7,12 @@ const DUPLICATE_RADIUS_METERS = 10_000;
 export function removeKnownLocalities(places, knownLocalities) {
   const localitiesByNameKey = new Map();
   for (const locality of knownLocalities) {
-    for (const nameKey of [locality.name, ...locality.aliases].map(createNameKey)) {
+    for (const nameKey of [locality.name, ...locality.aliases].map(createPlaceNameKey)) {
       localitiesByNameKey.set(nameKey, [...(localitiesByNameKey.get(nameKey) ?? []), locality]);
     }
   }
   return places.filter((place) => {
-    const namesakes = localitiesByNameKey.get(createNameKey(place.name)) ?? [];
+    const namesakes = localitiesByNameKey.get(createPlaceNameKey(place.name)) ?? [];
     return namesakes.every((namesake) => calculateDistanceMeters(place, namesake) > DUPLICATE_RADIUS_METERS);
   });
 }

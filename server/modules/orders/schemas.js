@@ -37,7 +37,11 @@ const vendorSchema = z.object({
 
 const customerSchema = z.object({ firstName: z.string() });
 const riderSchema = z.object({ firstName: z.string(), vehicle: z.enum(VEHICLES), plateNumber: z.string() });
-export const addressSchema = coordinatesSchema.extend({ line: z.string(), area: z.string(), notes: z.string() });
+export const addressSnapshotSchema = coordinatesSchema.extend({
+  line: z.string(),
+  area: z.string(),
+  notes: z.string(),
+});
 
 export const refundSchema = z.object({
   id: z.string(),
@@ -70,7 +74,7 @@ export const sharedOrderSchema = z.object({
 
 export const customerOrderSchema = sharedOrderSchema.extend({
   ...totalsSchema.shape,
-  addressSnapshot: addressSchema.extend({ label: z.string() }),
+  addressSnapshot: addressSnapshotSchema.extend({ label: z.string() }),
   deliveryNote: z.string(),
   deliveryCode: z.string(),
   etaAt: optionalDateSchema,
@@ -97,7 +101,7 @@ export const activeJobSchema = sharedOrderSchema.extend({
   totalKobo: z.int(),
   riderPayKobo: z.int(),
   customer: customerSchema,
-  addressSnapshot: addressSchema,
+  addressSnapshot: addressSnapshotSchema,
   deliveryNote: z.string(),
   isCodeLocked: z.boolean(),
 });

@@ -5,7 +5,7 @@ import { findMoneyViolations, NO_MONEY_VIOLATIONS } from "../../test/moneyInvari
 import { advanceOrder, createOrderFixture, getOrder } from "../../test/orderFixtures.js";
 import { test } from "../../test/serverTest.js";
 
-const pickAt = (values, number) => values[number % values.length];
+const pickByIndex = (values, number) => values[number % values.length];
 
 async function pay({ server, fixture }, outcome) {
   const { body } = await fixture.customer.request("POST", `/orders/${fixture.order.id}/pay`);
@@ -17,7 +17,7 @@ async function advanceIfPlaced({ server, fixture }, stage) {
   if (placedAt && !endedAt) await advanceOrder(server, fixture, stage);
 }
 
-function actAs(user, path, body) {
+function sendAction(user, path, body) {
   return user?.request("POST", path, { reason: "A reason", ...body });
 }
 
@@ -27,7 +27,7 @@ const ACTIONS = {
   pay: (run) => pay(run, "success"),
   decline: (run) => pay(run, "failed"),
   async payEarlierCheckout({ server: { fakePaystack } }, number) {
-    const checkout = pickAt(
+    const checkout = pickByIndex(
       fakePaystack.listTransactions().filter(({ status }) => ["abandoned", "failed"].includes(status)),
       number,
     );
@@ -35,31 +35,31 @@ const ACTIONS = {
   },
   async sendAnyWebhook({ server: { fakePaystack }, webhooks }, number) {
     webhooks.push(...fakePaystack.takeHeldWebhooks());
-    if (webhooks.length > 0) await fakePaystack.sendWebhook(pickAt(webhooks, number));
+    if (webhooks.length > 0) await fakePaystack.sendWebhook(pickByIndex(webhooks, number));
   },
   submitRefunds: ({ server }) => server.runQueuedJobs(),
-  switchToCash: ({ fixture, orderId }) => actAs(fixture.customer, `/orders/${orderId}/switch-to-cash`),
-  cancel: ({ fixture, orderId }) => actAs(fixture.customer, `/orders/${orderId}/cancel`),
+  switchToCash: ({ fixture, orderId }) => sendAction(fixture.customer, `/orders/${orderId}/switch-to-cash`),
+  cancel: ({ fixture, orderId }) => sendAction(fixture.customer, `/orders/${orderId}/cancel`),
   reject: ({ fixture, orderId }, number) =>
-    actAs(fixture.vendor.owner, `/vendor/orders/${orderId}/${pickAt(["reject", "cancel"], number)}`),
+    sendAction(fixture.vendor.owner, `/vendor/orders/${orderId}/${pickByIndex(["reject", "cancel"], number)}`),
   removeLine: ({ fixture, orderId }, number) =>
-    actAs(fixture.vendor.owner, `/vendor/orders/${orderId}/remove-line`, {
-      lineId: pickAt(fixture.order.lines, number).id,
+    sendAction(fixture.vendor.owner, `/vendor/orders/${orderId}/remove-line`, {
+      lineId: pickByIndex(fixture.order.lines, number).id,
     }),
-  advance: (run, number) => advanceIfPlaced(run, pickAt(["assigned", "picked_up"], number)),
+  advance: (run, number) => advanceIfPlaced(run, pickByIndex(["assigned", "picked_up"], number)),
   deliver: (run) => advanceIfPlaced(run, "delivered"),
-  failDelivery: ({ fixture, orderId }) => actAs(fixture.rider, `/rider/jobs/${orderId}/fail`),
+  failDelivery: ({ fixture, orderId }) => sendAction(fixture.rider, `/rider/jobs/${orderId}/fail`),
   settle: ({ agent, orderId }, number) =>
-    actAs(agent, `/support/orders/${orderId}/settle`, {
+    sendAction(agent, `/support/orders/${orderId}/settle`, {
       isVendorPaid: number % 2 === 0,
       isRiderPaid: true,
-      amountKobo: pickAt([0, 0, 1_000_01], number),
+      amountKobo: pickByIndex([0, 0, 1_000_01], number),
     }),
   async refund({ agent, fixture, orderId }, number) {
     const { paidKobo, refundedKobo } = await getOrder(fixture);
-    await actAs(agent, `/support/orders/${orderId}/refund`, {
-      amountKobo: pickAt([1_234_57, paidKobo - refundedKobo, paidKobo], number),
-      bearer: pickAt(["vendor", "platform"], number),
+    await sendAction(agent, `/support/orders/${orderId}/refund`, {
+      amountKobo: pickByIndex([1_234_57, paidKobo - refundedKobo, paidKobo], number),
+      bearer: pickByIndex(["vendor", "platform"], number),
       bankReference: `TRF-${refundedKobo}`,
     });
   },
@@ -95,7 +95,7 @@ async function runSequence(server, steps) {
   await server.runQueuedJobs();
 }
 
-test("the books agree with Paystack after any sequence of actions", { timeout: 600_000 }, async ({ server }) => {
+test("the ledger agrees with Paystack after any sequence of actions", { timeout: 600_000 }, async ({ server }) => {
   const property = asyncProperty(...PHASES, async (...phases) => {
     await runSequence(server, phases.flat());
     expect(await findMoneyViolations(server)).toEqual(NO_MONEY_VIOLATIONS);

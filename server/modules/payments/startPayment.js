@@ -12,7 +12,7 @@ import { FIRST_VERIFY_DELAY_SECONDS } from "./verifyPayments.js";
 // Each attempt is verified for days, and Paystack limits how often it may be asked.
 const MAX_ATTEMPTS_PER_ORDER = 15;
 
-/** Stores an attempt before Paystack hears of it, so that no payment can have an unknown reference. Returns its id. */
+/** Stores an attempt before calling Paystack, so that no payment can have an unknown reference. Returns its id. */
 export async function createPaymentAttempt(transaction, { orderId, actor }) {
   const { database, clock } = transaction;
   const order = await lockOrder(transaction, orderId, actor);

@@ -4,7 +4,7 @@ import { useSchemaForm } from "../../../components/forms/index.js";
 import { Header, Screen, ScrollContent } from "../../../components/layout/index.js";
 import { PinPicker } from "../../../components/map/PinPicker.js";
 import { Button, CardList, IconButton, ListRow } from "../../../components/ui/index.js";
-import { useConfirmDeleteAddress, useSaveAddress } from "../../../hooks/customer/useAddresses.js";
+import { useConfirmAddressDeletion, useSaveAddress } from "../../../hooks/customer/useAddresses.js";
 import { useDiscardGuard } from "../../../hooks/shared/useDiscardGuard.js";
 import { AddressFields } from "./components/AddressFields.js";
 
@@ -14,7 +14,7 @@ const NEW_ADDRESS = { label: "", line: "", notes: "", isDefault: false };
 export function AddressEditorScreen({ route }) {
   const savedAddress = route.params?.address;
   const saveAddress = useSaveAddress(savedAddress?.id);
-  const confirmDeleteAddress = useConfirmDeleteAddress();
+  const confirmAddressDeletion = useConfirmAddressDeletion();
   const { control, handleSubmit, getValues, setValue, formState } = useSchemaForm(
     addressSchema,
     savedAddress ?? NEW_ADDRESS,
@@ -52,7 +52,7 @@ export function AddressEditorScreen({ route }) {
       tone="dark"
       label="Delete address"
       requiresNetwork
-      onPress={() => confirmDeleteAddress(savedAddress, closeScreen)}
+      onPress={() => confirmAddressDeletion(savedAddress, closeScreen)}
     />
   );
 

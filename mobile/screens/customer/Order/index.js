@@ -1,7 +1,7 @@
 import { isOrderActive } from "@kawo/domain";
 import { Header, QueryContent, Screen } from "../../../components/layout/index.js";
 import { useOrder } from "../../../hooks/customer/useOrders.js";
-import { OrderDetails } from "./components/OrderDetails.js";
+import { OrderReceiptView } from "./components/OrderReceiptView.js";
 import { Payment } from "./components/Payment.js";
 import { Tracking } from "./components/Tracking.js";
 
@@ -19,11 +19,11 @@ export function OrderScreen({ route }) {
   const order = query.data;
   if (!order) return <OrderLoader query={query} />;
   if (order.status === "pending_payment") return <Payment order={order} startsPayment={route.params.startsPayment} />;
-  return isOrderActive(order) ? <Tracking order={order} /> : <OrderDetails query={query} />;
+  return isOrderActive(order) ? <Tracking order={order} /> : <OrderReceiptView query={query} />;
 }
 
 /** An order's details, whatever its status. */
 export function ReceiptScreen({ route }) {
   const query = useOrder(route.params.orderId);
-  return query.data ? <OrderDetails query={query} /> : <OrderLoader query={query} />;
+  return query.data ? <OrderReceiptView query={query} /> : <OrderLoader query={query} />;
 }

@@ -3,10 +3,10 @@ import { Header, QueryContent, Screen } from "../../../components/layout/index.j
 import { Toggle } from "../../../components/ui/index.js";
 import { useOpenOffer } from "../../../hooks/rider/useOpenOffer.js";
 import { useGoOnline, useRiderMutation, useRiderStatus } from "../../../hooks/rider/useRiderStatus.js";
-import { AvailabilityCard } from "./components/AvailabilityCard.js";
 import { CurrentJobCard } from "./components/CurrentJobCard.js";
 import { JobsMap } from "./components/JobsMap.js";
 import { OfferCard } from "./components/OfferCard.js";
+import { OnlineStatusCard } from "./components/OnlineStatusCard.js";
 
 export function JobsScreen({ navigation }) {
   const query = useRiderStatus();
@@ -20,7 +20,7 @@ export function JobsScreen({ navigation }) {
 
   function renderCard(status) {
     if (status.job) return <CurrentJobCard job={status.job} />;
-    return offer ? <OfferCard key={offer.id} offer={offer} /> : <AvailabilityCard status={status} />;
+    return offer ? <OfferCard key={offer.id} offer={offer} /> : <OnlineStatusCard status={status} />;
   }
 
   return (

@@ -5,7 +5,7 @@ import { useSchemaForm } from "../../../components/forms/index.js";
 import { Header, Screen, ScrollContent } from "../../../components/layout/index.js";
 import { Button, CardList, Text } from "../../../components/ui/index.js";
 import { useDiscardGuard } from "../../../hooks/shared/useDiscardGuard.js";
-import { useSaveOpeningHours, useStore } from "../../../hooks/vendor/useStore.js";
+import { useSaveOpeningHours, useVendorStore } from "../../../hooks/vendor/useVendorStore.js";
 import { formatOpeningStatus } from "../../../utils/vendorText.js";
 import { ClosedNowCard } from "./components/ClosedNowCard.js";
 import { DayHours } from "./components/DayHours.js";
@@ -13,7 +13,7 @@ import { DayHours } from "./components/DayHours.js";
 const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 export function HoursScreen() {
-  const store = useStore().data;
+  const store = useVendorStore().data;
   const saveHours = useSaveOpeningHours();
   const { control, handleSubmit, formState } = useSchemaForm(openingHoursSchema, { openingHours: store.openingHours });
   const { value: openingHours, onChange: setOpeningHours } = useController({ control, name: "openingHours" }).field;

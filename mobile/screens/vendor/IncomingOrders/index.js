@@ -4,8 +4,8 @@ import { EmptyState, Header, QueryList, Screen } from "../../../components/layou
 import { SegmentedTabs } from "../../../components/ui/index.js";
 import { VendorOrderCard } from "../../../components/vendor/VendorOrderCard.js";
 import { useSetupSteps } from "../../../hooks/vendor/useSetupSteps.js";
-import { useStore } from "../../../hooks/vendor/useStore.js";
 import { useActiveVendorOrders } from "../../../hooks/vendor/useVendorOrders.js";
+import { useVendorStore } from "../../../hooks/vendor/useVendorStore.js";
 import { ClosedBanner } from "./components/ClosedBanner.js";
 import { OpenToggle } from "./components/OpenToggle.js";
 import { SetupBanner } from "./components/SetupBanner.js";
@@ -35,7 +35,7 @@ const QUEUES = [
 ];
 
 export function IncomingOrdersScreen({ navigation }) {
-  const store = useStore().data;
+  const store = useVendorStore().data;
   const setup = useSetupSteps();
   const query = useActiveVendorOrders();
   const [queueName, setQueueName] = useState("new");

@@ -5,7 +5,7 @@ import { Header, Screen, ScrollContent } from "../../../components/layout/index.
 import { Banner, Button, IconButton } from "../../../components/ui/index.js";
 import { PhotoField } from "../../../components/vendor/PhotoField.js";
 import { useDiscardGuard } from "../../../hooks/shared/useDiscardGuard.js";
-import { useConfirmDeleteItem, useSaveItem } from "../../../hooks/vendor/useCatalogueItems.js";
+import { useConfirmItemDeletion, useSaveItem } from "../../../hooks/vendor/useCatalogueItems.js";
 import { useStoreCategory } from "../../../hooks/vendor/useStoreCategory.js";
 import { OptionGroupsField } from "./components/OptionGroupsField.js";
 import { SectionField } from "./components/SectionField.js";
@@ -20,7 +20,7 @@ export function ItemEditorScreen({ navigation, route }) {
   const category = useStoreCategory();
   const { control, handleSubmit, setError, formState } = useSchemaForm(itemSchema, item);
   const closeScreen = useDiscardGuard(formState.isDirty);
-  const confirmDeleteItem = useConfirmDeleteItem();
+  const confirmItemDeletion = useConfirmItemDeletion();
   const saveItem = useSaveItem(item.id, {
     onDuplicateName: ({ message }) => setError("name", { message }, { shouldFocus: true }),
   });
@@ -36,7 +36,7 @@ export function ItemEditorScreen({ navigation, route }) {
       label="Delete item"
       requiresNetwork
       disabled={isMutating}
-      onPress={() => confirmDeleteItem(item, closeScreen)}
+      onPress={() => confirmItemDeletion(item, closeScreen)}
     />
   );
 

@@ -4,14 +4,14 @@ import { MoveActions } from "../../../components/catalogue/MoveActions.js";
 import { SectionNameSheet } from "../../../components/catalogue/SectionNameSheet.js";
 import { EmptyState, Header, QueryList, Screen } from "../../../components/layout/index.js";
 import { Button, Column, ListRow } from "../../../components/ui/index.js";
-import { useConfirmDeleteSection, useMoveSection, useSections } from "../../../hooks/vendor/useSections.js";
+import { useConfirmSectionDeletion, useMoveSection, useSections } from "../../../hooks/vendor/useSections.js";
 import { formatQuantity } from "../../../utils/format.js";
 
 export function SectionsScreen() {
   const query = useSections();
   const sections = query.data ?? [];
   const moveSection = useMoveSection();
-  const confirmDeleteSection = useConfirmDeleteSection();
+  const confirmSectionDeletion = useConfirmSectionDeletion();
   const [selectedSection, setSelectedSection] = useState();
   const [isAdding, setIsAdding] = useState(false);
 
@@ -58,7 +58,7 @@ export function SectionsScreen() {
               title="Delete section"
               trailing={false}
               requiresNetwork
-              onPress={() => confirmDeleteSection(selectedSection, closeSheet)}
+              onPress={() => confirmSectionDeletion(selectedSection, closeSheet)}
             />
           </Column>
         </SectionNameSheet>

@@ -2,7 +2,7 @@ import { Header, QueryContent, Screen, ScrollContent } from "../../../components
 import { CardList, IconButton, ListRow, Thumbnail } from "../../../components/ui/index.js";
 import { useUser } from "../../../hooks/shared/useAccount.js";
 import { useSetupSteps } from "../../../hooks/vendor/useSetupSteps.js";
-import { useStore } from "../../../hooks/vendor/useStore.js";
+import { useVendorStore } from "../../../hooks/vendor/useVendorStore.js";
 import { formatOpeningStatus } from "../../../utils/vendorText.js";
 import { LeaveStoreButton } from "./components/LeaveStoreButton.js";
 import { SetupChecklist } from "./components/SetupChecklist.js";
@@ -34,7 +34,7 @@ const REPORT_LINKS = [
 
 export function StoreScreen({ navigation }) {
   const { isVendorOwner } = useUser();
-  const query = useStore();
+  const query = useVendorStore();
   const setup = useSetupSteps();
   const store = query.data;
 

@@ -8,7 +8,7 @@ import { spacing } from "../../../constants/theme.js";
 import { useDialog } from "../../../context/DialogContext.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useDiscardGuard } from "../../../hooks/shared/useDiscardGuard.js";
-import { useStore } from "../../../hooks/vendor/useStore.js";
+import { useVendorStore } from "../../../hooks/vendor/useVendorStore.js";
 import { useSaveZone } from "../../../hooks/vendor/useZones.js";
 import { ShapeTools } from "./components/ShapeTools.js";
 import { useZoneShape } from "./hooks/useZoneShape.js";
@@ -20,7 +20,7 @@ export function ZoneEditorScreen({ route }) {
   const savedZone = route.params?.zone;
   const { Marker, Polygon } = useServices().map;
   const dialog = useDialog();
-  const store = useStore().data;
+  const store = useVendorStore().data;
   const saveZone = useSaveZone(savedZone?.id);
   const { control, handleSubmit, formState } = useSchemaForm(zoneSchema, savedZone ?? NEW_ZONE);
   const shape = useZoneShape(control, store);

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { addressSchema, refundSchema, sharedOrderSchema, totalsSchema } from "../../orders/schemas.js";
+import { addressSnapshotSchema, refundSchema, sharedOrderSchema, totalsSchema } from "../../orders/schemas.js";
 import { queuedTicketSchema } from "../tickets/schemas.js";
 
 const partySchema = z.object({ id: z.string(), name: z.string(), phone: z.string().nullable() });
@@ -52,7 +52,7 @@ export const supportOrderSchema = sharedOrderSchema.extend({
   customer: partySchema.extend({ isCashDisabled: z.boolean() }),
   vendor: partySchema,
   rider: partySchema.nullable(),
-  addressSnapshot: addressSchema.nullable(),
+  addressSnapshot: addressSnapshotSchema.nullable(),
   deliveryNote: z.string(),
   etaAt: z.date().nullable(),
   isCodeLocked: z.boolean(),

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { OrderMapScreen } from "../../../../components/map/OrderMapScreen.js";
 import { GetHelpButton } from "../../../../components/orders/GetHelpButton.js";
-import { PaymentBadge } from "../../../../components/orders/PaymentBadge.js";
+import { PaymentStatusBadge } from "../../../../components/orders/PaymentStatusBadge.js";
 import { Banner, Button, Column, Divider, ListRow, Row, Text } from "../../../../components/ui/index.js";
 import { CATEGORY_APPEARANCE, VEHICLE_APPEARANCE } from "../../../../constants/labels.js";
 import { useMaskedCall } from "../../../../hooks/shared/useMaskedCall.js";
@@ -11,8 +11,8 @@ import { formatItemCount } from "../../../../utils/orderLines.js";
 import { CancelOrderButton } from "./CancelOrderButton.js";
 import { DeliveryCode } from "./DeliveryCode.js";
 import { Eta } from "./Eta.js";
+import { OrderProgressBar } from "./OrderProgressBar.js";
 import { StatusPill } from "./StatusPill.js";
-import { StatusTimeline } from "./StatusTimeline.js";
 
 export function Tracking({ order }) {
   const callRider = useMaskedCall(order.id);
@@ -23,7 +23,7 @@ export function Tracking({ order }) {
         <Eta order={order} />
         <DeliveryCode code={order.deliveryCode} />
       </Row>
-      <StatusTimeline status={order.status} />
+      <OrderProgressBar status={order.status} />
       {removedNames !== "" && <Banner message={`Unavailable, so you don't pay for it: ${removedNames}`} />}
       <Divider />
       <OrderSummary order={order} />
@@ -57,7 +57,7 @@ function OrderSummary({ order }) {
   const total = (
     <Column gap="xs" style={styles.total}>
       <Text variant="strong">{formatNaira(order.totalKobo)} ›</Text>
-      <PaymentBadge order={order} />
+      <PaymentStatusBadge order={order} />
     </Column>
   );
   return (

@@ -1,5 +1,5 @@
 import { CardList, ListRow, Toggle } from "../../../../components/ui/index.js";
-import { useSetStoreOpen } from "../../../../hooks/vendor/useStore.js";
+import { useSetStoreOpen } from "../../../../hooks/vendor/useVendorStore.js";
 
 export function ClosedNowCard({ store }) {
   const setStoreOpen = useSetStoreOpen();

@@ -1,6 +1,6 @@
 import { Row, Text, Toggle } from "../../../../components/ui/index.js";
 import { colors } from "../../../../constants/theme.js";
-import { useSetStoreOpen } from "../../../../hooks/vendor/useStore.js";
+import { useSetStoreOpen } from "../../../../hooks/vendor/useVendorStore.js";
 
 export function OpenToggle({ store }) {
   const setStoreOpen = useSetStoreOpen();

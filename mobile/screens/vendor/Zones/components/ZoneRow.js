@@ -9,7 +9,7 @@ export function ZoneRow({ zone, onEdit }) {
   const deleteZone = useDeleteZone(zone.id);
   const minimum = zone.minOrderKobo > 0 ? `${formatNaira(zone.minOrderKobo)} minimum` : "No minimum";
 
-  async function confirmDelete() {
+  async function confirmZoneDeletion() {
     const isConfirmed = await dialog.confirm({
       title: `Delete ${zone.name}?`,
       message: "Customers there can no longer order, unless another zone covers them.",
@@ -29,7 +29,7 @@ export function ZoneRow({ zone, onEdit }) {
         label={`Delete ${zone.name}`}
         requiresNetwork
         disabled={deleteZone.isPending}
-        onPress={confirmDelete}
+        onPress={confirmZoneDeletion}
       />
     </Row>
   );

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { radii } from "../../../../constants/theme.js";
 import { useServices } from "../../../../context/ServicesContext.js";
-import { useStore } from "../../../../hooks/vendor/useStore.js";
+import { useVendorStore } from "../../../../hooks/vendor/useVendorStore.js";
 
 export function ZonesPreview({ zones }) {
   const { MapView, Marker, Polygon } = useServices().map;
-  const store = useStore().data;
+  const store = useVendorStore().data;
   return (
     <View aria-hidden style={styles.frame}>
       <MapView style={StyleSheet.absoluteFill} focusPoints={[store, ...zones.flatMap((zone) => zone.vertices)]}>

@@ -11,7 +11,7 @@ const BADGES = {
 };
 const UNPAID_STATUSES = ["pending", "failed", "cash_due"];
 
-export function PaymentBadge({ order }) {
+export function PaymentStatusBadge({ order }) {
   const isUncharged = !isOrderActive(order) && UNPAID_STATUSES.includes(order.paymentStatus);
   return isUncharged ? <Badge label="Nothing to pay" /> : <Badge {...BADGES[order.paymentStatus]} />;
 }

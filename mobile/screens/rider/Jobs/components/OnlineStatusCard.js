@@ -18,7 +18,7 @@ const OFFLINE_CONTENT = {
   button: { label: "Go online" },
 };
 
-export function AvailabilityCard({ status }) {
+export function OnlineStatusCard({ status }) {
   const { goOnline, isPending } = useGoOnline();
   const { title, message, button } = status.online ? ONLINE_CONTENT : OFFLINE_CONTENT;
 

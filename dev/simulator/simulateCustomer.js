@@ -8,8 +8,8 @@ const pickRandom = (values) => values[randomInt(values.length)];
 async function isOrderDue({ callApi }) {
   const activeOrders = await callApi("GET", "/orders?state=active");
   const [lastOrder] = (await callApi("GET", "/orders?state=past")).rows;
-  const isRested = !lastOrder || Date.now() - new Date(lastOrder.endedAt) > PAUSE_BETWEEN_ORDERS_MS;
-  return activeOrders.rows.length === 0 && isRested;
+  const isPauseOver = !lastOrder || Date.now() - new Date(lastOrder.endedAt) > PAUSE_BETWEEN_ORDERS_MS;
+  return activeOrders.rows.length === 0 && isPauseOver;
 }
 
 function createLine(item, minOrderKobo) {
@@ -21,7 +21,7 @@ function createLine(item, minOrderKobo) {
 }
 
 /** Places a cash order, one at a time, with one of `vendorIds` or, when there are none, with the nearest vendor. */
-export async function playCustomer(customer, vendorIds) {
+export async function simulateCustomer(customer, vendorIds) {
   const { callApi } = customer;
   if (!(await isOrderDue(customer))) return;
 

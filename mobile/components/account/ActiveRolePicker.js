@@ -3,7 +3,7 @@ import { ROLE_APPEARANCE } from "../../constants/labels.js";
 import { useSwitchRole, useUser } from "../../hooks/shared/useAccount.js";
 import { CardList, ChoiceRow, SectionTitle } from "../ui/index.js";
 
-export function RoleSwitcher() {
+export function ActiveRolePicker() {
   const user = useUser();
   const switchRole = useSwitchRole();
   return (

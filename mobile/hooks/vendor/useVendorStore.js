@@ -3,7 +3,7 @@ import { useApiMutation } from "../../api/useApiMutation.js";
 import { STORED_OFFLINE, useApiQuery, usePagedQuery } from "../../api/useApiQuery.js";
 
 /** The Store tab links to its screens only once this has loaded, so they can rely on `data`. */
-export function useStore() {
+export function useVendorStore() {
   // Opening and closing times pass without an event.
   return useApiQuery("/vendor/store", { ...STORED_OFFLINE, refetchInterval: MINUTE_MS });
 }

@@ -7,8 +7,8 @@ const STEPS = {
   preparing: { secondsAfterPlacing: 30, action: "mark-ready" },
 };
 
-/** Takes the next step on each of a vendor's orders that is due one. */
-export async function playVendor({ callApi }) {
+/** Sends the next action for each of a vendor's orders whose step is due. */
+export async function simulateVendor({ callApi }) {
   const { rows: orders } = await callApi("GET", "/vendor/orders?state=active");
   for (const order of orders) {
     const step = STEPS[order.status];

@@ -10,7 +10,7 @@ import { formatDayAndTime } from "../../../../utils/format.js";
 import { RefundBanner } from "./RefundBanner.js";
 import { ReviewCard } from "./ReviewCard.js";
 
-export function OrderDetails({ query }) {
+export function OrderReceiptView({ query }) {
   const order = query.data;
   const { vendor, addressSnapshot } = order;
   const hasEnded = !isOrderActive(order);

@@ -10,7 +10,7 @@ const STEPS = [
   { label: "Delivered", statuses: ["delivered"] },
 ];
 
-export function StatusTimeline({ status }) {
+export function OrderProgressBar({ status }) {
   const currentIndex = STEPS.findIndex((step) => step.statuses.includes(status));
   const label = `Step ${currentIndex + 1} of ${STEPS.length}: ${STEPS[currentIndex].label}`;
   return (
