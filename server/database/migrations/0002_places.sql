@@ -34,7 +34,3 @@ CREATE TABLE place_street_paths (
 );
 
 CREATE INDEX place_street_paths_bounds_index ON place_street_paths USING gist (bounds);
-
--- Down Migration
-
-DROP TABLE place_street_paths, place_terms, places;

@@ -11,6 +11,8 @@ CREATE TABLE users (
   is_cash_disabled boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
   deletion_requested_at timestamptz,
+  -- When support was told that an open order, refund or balance delays the user's deletion.
+  deletion_delayed_at timestamptz,
   deleted_at timestamptz,
   CHECK (active_role = ANY (roles))
 );

@@ -9,6 +9,8 @@ CREATE TABLE photos (
   vendor_id uuid NOT NULL,
   list_image bytea NOT NULL,
   detail_image bytea NOT NULL,
+  -- Null while an item or a logo uses the photo, as of the last run of deleteUnusedPhotos.
+  unused_since timestamptz,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON photos (vendor_id);

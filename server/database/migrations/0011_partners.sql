@@ -21,6 +21,3 @@ CREATE INDEX riders_pending ON riders (created_at, user_id) WHERE status = 'pend
 
 CREATE UNIQUE INDEX ledger_entries_one_transfer_per_reference ON ledger_entries (bank_reference) WHERE account = 'bank';
 CREATE INDEX ledger_entries_partner_transfers ON ledger_entries (partner_id) WHERE kind IN ('payout', 'remittance');
-
--- When support was told that an open order, refund or balance delays the user's deletion.
-ALTER TABLE users ADD COLUMN deletion_delayed_at timestamptz;
