@@ -1,7 +1,6 @@
 import path from "node:path";
 import { insertPromotion } from "@kawo/dev/seed/insertRecords.js";
-import { createStaffMember } from "@kawo/server/modules/staff/test/createStaffMember.js";
-import { createUser, createVendor } from "@kawo/server/test/accountFixtures.js";
+import { createStaffMember, createUser, createVendor } from "@kawo/server/test/accountFixtures.js";
 import { createOrderFixture } from "@kawo/server/test/orderFixtures.js";
 import { answerDialog, getButton, getField, getLabelled, getText, openTab, tapButton } from "./test/actions.js";
 import { test as baseTest, expect } from "./test/fixtures.js";
@@ -103,12 +102,23 @@ test("each promotion type keeps its own typed value", async ({ page }) => {
   await expect(getField(page, "Percent off")).toHaveValue("15");
 });
 
-test("a promotion is paused, resumed and ended", async ({ server, page, vendor }) => {
+test("a running promotion is paused", async ({ server, page, vendor }) => {
   await insertPromotion(server, { vendorId: vendor.id, type: "percent", value: 10 });
   await tapButton(page, /^Promotions/);
   await tapButton(page, "Pause");
+  await expect(getText(page, "Paused")).toBeVisible();
+});
+
+test("a paused promotion is resumed", async ({ server, page, vendor }) => {
+  await insertPromotion(server, { vendorId: vendor.id, type: "percent", value: 10, active: false });
+  await tapButton(page, /^Promotions/);
   await tapButton(page, "Resume");
   await expect(getText(page, "Running")).toBeVisible();
+});
+
+test("an ended promotion moves to the Ended tab", async ({ server, page, vendor }) => {
+  await insertPromotion(server, { vendorId: vendor.id, type: "percent", value: 10 });
+  await tapButton(page, /^Promotions/);
   await tapButton(page, "End");
   await answerDialog(page, "End now");
   await openTab(page, "Ended");

@@ -1,6 +1,6 @@
 import { getUserRoom } from "@kawo/server/realtime/createRealtime.js";
-import { createItem, createVendor } from "@kawo/server/test/accountFixtures.js";
-import { createOrderFixture, getOrder } from "@kawo/server/test/orderFixtures.js";
+import { createVendor } from "@kawo/server/test/accountFixtures.js";
+import { createOrderFixture, createOrderWithDrink, getOrder } from "@kawo/server/test/orderFixtures.js";
 import { answerDialog, getText, openTab, tapButton } from "./test/actions.js";
 import { expect, test } from "./test/fixtures.js";
 
@@ -34,9 +34,7 @@ test("rejecting with a reason stops the alert", async ({ server, openApp }) => {
 
 test("removing an unavailable line refunds the customer", async ({ server, openApp }) => {
   const vendor = await createVendor(server);
-  const drink = await createItem(server, vendor, { name: "Zobo", priceKobo: 500_00 });
-  const lines = [vendor.item, drink].map((item) => ({ itemId: item.id, quantity: 1 }));
-  const fixture = await createOrderFixture(server, { vendor, lines, paymentMethod: "online" });
+  const fixture = await createOrderWithDrink(server, { vendor, paymentMethod: "online" });
   const page = await openApp(vendor.owner);
   await tapButton(page, /^More for order/);
   await tapButton(page, "Remove Zobo");

@@ -1,5 +1,5 @@
-import { createCustomer, createItem, createUser, createVendor } from "@kawo/server/test/accountFixtures.js";
-import { createOrderFixture } from "@kawo/server/test/orderFixtures.js";
+import { createCustomer, createUser, createVendor } from "@kawo/server/test/accountFixtures.js";
+import { createOrderFixture, createOrderWithDrink } from "@kawo/server/test/orderFixtures.js";
 import {
   addItemToCart,
   answerDialog,
@@ -60,9 +60,7 @@ test("acceptance 5: cash is disabled, with a reason, for a ₦60,000 total", asy
 
 test("acceptance 9: Reorder refills the cart and lists the item that is out of stock", async ({ server, openApp }) => {
   const vendor = await createVendor(server);
-  const drink = await createItem(server, vendor, { name: "Zobo" });
-  const lines = [vendor.item, drink].map((item) => ({ itemId: item.id, quantity: 1 }));
-  const { customer } = await createOrderFixture(server, { vendor, lines, stage: "delivered" });
+  const { customer, drink } = await createOrderWithDrink(server, { vendor, stage: "delivered" });
   await server.database.updateTable("items").set({ inStock: false }).where("id", "=", drink.id).execute();
 
   const page = await openApp(customer);

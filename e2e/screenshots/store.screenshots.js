@@ -1,5 +1,4 @@
-import { createStaffMember } from "@kawo/server/modules/staff/test/createStaffMember.js";
-import { createVendor } from "@kawo/server/test/accountFixtures.js";
+import { createStaffMember, createVendor } from "@kawo/server/test/accountFixtures.js";
 import { createOrderFixture } from "@kawo/server/test/orderFixtures.js";
 import { answerDialog, openTab, tapButton } from "../test/actions.js";
 import { test } from "../test/fixtures.js";

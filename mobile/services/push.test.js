@@ -28,7 +28,8 @@ function createFixture({ isGranted = true, appState = "active", launchResponse =
     Notifications.getLastNotificationResponse.mockReturnValue(null),
   );
   const socket = new EventEmitter();
-  const emitNotification = () => Promise.all(socket.listeners("notification").map((listener) => listener(MESSAGE)));
+  const emitNotification = (message = MESSAGE) =>
+    Promise.all(socket.listeners("notification").map((listener) => listener(message)));
   return { push: createPushService({ socket }), emitNotification, callback: jest.fn() };
 }
 
@@ -70,6 +71,18 @@ test("shows a local notification in the background", async () => {
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     content: { title: "On the way", body: "Tunde has your order.", data: { message: MESSAGE }, sound: true },
     trigger: Platform.select({ android: { channelId: "updates" }, ios: null }),
+  });
+});
+
+test("shows a needsAnswer notification on the work channel with alert.wav", async () => {
+  const { push, emitNotification } = createFixture({ appState: "background" });
+  await push.register();
+
+  await emitNotification({ ...MESSAGE, needsAnswer: true });
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    content: expect.objectContaining({ sound: "alert.wav" }),
+    trigger: Platform.select({ android: { channelId: "work" }, ios: null }),
   });
 });
 

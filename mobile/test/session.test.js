@@ -2,10 +2,24 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { createTestPhone, press } from "./createTestPhone.js";
 import { ORDER, RIDER_STATUS, RIDER_USER, USER } from "./records.js";
 
+let consoleErrorSpy;
+
+afterEach(() => consoleErrorSpy?.mockRestore());
+
 async function waitForCachedOrder({ services }) {
   await waitFor(async () =>
     expect(JSON.stringify(await services.offlineCache.readEntries(USER.id))).toContain(ORDER.number),
   );
+}
+
+/** Returns a phone with a cached order, whose token is revoked and whose refetch will get a 401. */
+async function createRevokedPhone() {
+  const phone = await createTestPhone();
+  await waitForCachedOrder(phone);
+  phone.services.location.stopTracking.mockClear();
+  phone.api.isTokenRevoked = true;
+  await phone.emitSocketEvent("connect");
+  return phone;
 }
 
 test("signing in connects the socket with the session token", async () => {
@@ -13,20 +27,29 @@ test("signing in connects the socket with the session token", async () => {
   expect(services.socket).toMatchObject({ active: true, auth: { token: "fixed-session-token" } });
 });
 
-test("a 401 returns to Sign-in and clears the token, cache, socket and location task", async () => {
-  const phone = await createTestPhone();
-  const { tokenStore, offlineCache, socket, location } = phone.services;
-  await waitForCachedOrder(phone);
-  phone.api.isTokenRevoked = true;
-  await phone.emitSocketEvent("connect");
-
+test("a 401 returns to Sign-in", async () => {
+  await createRevokedPhone();
   expect(await screen.findByRole("button", { name: "Continue with Google" })).toBeOnTheScreen();
-  expect([await tokenStore.getToken(), await offlineCache.readEntries(USER.id), socket.active]).toEqual([
-    null,
-    [],
-    false,
-  ]);
-  expect(location.stopTracking).toHaveBeenCalled();
+});
+
+test("a 401 clears the stored token", async () => {
+  const { services } = await createRevokedPhone();
+  await waitFor(async () => expect(await services.tokenStore.getToken()).toBeNull());
+});
+
+test("a 401 clears the offline cache", async () => {
+  const { services } = await createRevokedPhone();
+  await waitFor(async () => expect(await services.offlineCache.readEntries(USER.id)).toEqual([]));
+});
+
+test("a 401 disconnects the socket", async () => {
+  const { services } = await createRevokedPhone();
+  await waitFor(() => expect(services.socket.active).toBe(false));
+});
+
+test("a 401 stops the location task", async () => {
+  const { services } = await createRevokedPhone();
+  await waitFor(() => expect(services.location.stopTracking).toHaveBeenCalled());
 });
 
 test("a cold start with no network shows the order and its delivery code", async () => {
@@ -83,11 +106,10 @@ test("a notification for another role switches to that role and opens its order"
 });
 
 test("a rendering error is reported and the user can carry on", async () => {
-  const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+  consoleErrorSpy = jest.spyOn(console, "error").mockImplementation(() => {});
   const { services } = await createTestPhone({ records: { "/orders/order-1": { ...ORDER, vendor: null } } });
   await press("button", /#K7M2QX/);
   await press("button", "Carry on");
   expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
   expect(services.crashReporter.captureException).toHaveBeenCalledWith(expect.any(TypeError));
-  consoleError.mockRestore();
 });

@@ -87,10 +87,12 @@ test("no list shows another user's resources", async ({ server }) => {
   const { users: otherUsers } = await createRouteScenario(server);
   const scenario = await createRouteScenario(server);
   const routes = listRoutes(server).filter(
-    ({ method, path, access }) => method === "GET" && otherUsers[access] && !/^\/(support|vendors|search)/.test(path),
+    ({ method, path, pathFields, access }) =>
+      method === "GET" && pathFields.length === 0 && otherUsers[access] && !/^\/(support|vendors|search)/.test(path),
   );
   for (const route of routes) {
-    const { body } = await requestRoute(otherUsers[route.access], route, scenario);
+    const { statusCode, body } = await requestRoute(otherUsers[route.access], route, scenario);
+    expect.soft(statusCode, route.name).toBe(200);
     expect
       .soft(JSON.stringify(body), route.name)
       .not.toMatch(new RegExp(Object.values(scenario.idsByCollection).join("|")));

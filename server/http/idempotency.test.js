@@ -1,6 +1,6 @@
 import { expect } from "vitest";
 import { createUser, POINTS } from "../test/accountFixtures.js";
-import { createOrderBody, createOrderFixture, getOrder } from "../test/orderFixtures.js";
+import { createOrderBody, createOrderFixture, createParties, getOrder } from "../test/orderFixtures.js";
 import { test } from "../test/serverTest.js";
 
 /** Sends one request twice, as an app does after a lost response, and returns the second response. */
@@ -28,9 +28,12 @@ test("a repeated Delivered request succeeds", async ({ server }) => {
 });
 
 test("creating an order requires a key", async ({ server }) => {
-  const fixture = await createOrderFixture(server);
-  const response = await fixture.customer.request("POST", "/orders", await createOrderBody(fixture), {
-    "idempotency-key": "",
+  const parties = await createParties(server);
+  const response = await server.app.inject({
+    method: "POST",
+    url: "/orders",
+    payload: await createOrderBody(parties),
+    headers: { authorization: `Bearer ${parties.customer.token}` },
   });
-  expect(response.statusCode).toBe(400);
+  expect([response.statusCode, response.json().message]).toEqual([400, "Send an Idempotency-Key header."]);
 });

@@ -19,9 +19,33 @@ const INVALID_VALUES = [
   {},
 ];
 
+// These need a file, a signature or a credential that the route table does not have.
+const ROUTES_WITHOUT_VALID_REQUEST = [
+  "POST /auth/google",
+  "POST /pbx/lookup",
+  "POST /vendor/catalogue/import",
+  "POST /vendor/catalogue/import/preview",
+  "POST /vendor/photos",
+  "POST /webhooks/paystack",
+];
+
+// Otherwise another field's error would keep the next test's invalid values from reaching the handler.
+test("the unmodified request of every route passes validation", { timeout: 600_000 }, async ({ server }) => {
+  for (const route of listRoutes(server).filter(({ name }) => !ROUTES_WITHOUT_VALID_REQUEST.includes(name))) {
+    await server.reset();
+    const scenario = await createRouteScenario(server);
+    const { statusCode, body } = await requestRoute(
+      scenario.users[route.access] ?? scenario.users.customer,
+      route,
+      scenario,
+    );
+    expect.soft(statusCode, `${route.name}: ${body.message}`).not.toBe(400);
+  }
+});
+
 test("no invalid value in any field of any route causes a 500", { timeout: 600_000 }, async ({ server }) => {
   for (const route of listRoutes(server)) {
-    const fields = [...route.queryFields, ...route.bodyFields, ...(route.path.includes("{id}") ? ["id"] : [])];
+    const fields = [...route.queryFields, ...route.bodyFields, ...route.pathFields];
     if (fields.length === 0) continue;
     await server.reset();
     const scenario = await createRouteScenario(server);

@@ -13,13 +13,13 @@ function runGrantSupport(server, ...args) {
 
 test("grants the support role to the account with that email, in any case", async ({ server }) => {
   const user = await createUser(server, { email: "zainab@kawo.test" });
-  runGrantSupport(server, "Zainab@Kawo.test");
+  expect(runGrantSupport(server, "Zainab@Kawo.test")).toMatchObject({ status: 0 });
   expect(await user.get("/me")).toMatchObject({ roles: ["customer", "support"], activeRole: "support" });
 });
 
 test("does not add the role twice", async ({ server }) => {
   const user = await createUser(server, { roles: ["customer", "support"] });
-  runGrantSupport(server, user.email);
+  expect(runGrantSupport(server, user.email)).toMatchObject({ status: 0 });
   expect((await user.get("/me")).roles).toEqual(["customer", "support"]);
 });
 
@@ -33,6 +33,6 @@ test.for([
 test("does not grant the role to an earlier holder of a reassigned email", async ({ server }) => {
   const earlierHolder = await createUser(server, { email: "ops@kawo.test", authId: "earlier-holder" });
   await createUser(server, { email: "ops@kawo.test" });
-  runGrantSupport(server, "ops@kawo.test");
+  expect(runGrantSupport(server, "ops@kawo.test")).toMatchObject({ status: 0 });
   expect((await earlierHolder.get("/me")).roles).toEqual(["customer"]);
 });

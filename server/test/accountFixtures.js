@@ -66,6 +66,14 @@ export async function createVendor(server, { item, zone, ...columns } = {}) {
   return { ...vendor, item: await createItem(server, vendor, item) };
 }
 
+/** Returns a user who works for `vendor` and has switched to the vendor role. */
+export async function createStaffMember(server, vendor, columns) {
+  const user = await createUser(server, { name: "Kemi Bakare", ...columns });
+  await vendor.owner.post("/vendor/staff", { email: user.email });
+  await user.put("/me/active-role", { role: "vendor" });
+  return user;
+}
+
 export async function createRider(server, columns) {
   const user = await createUser(server, { name: "Tunde Afolabi", ...columns });
   await insertRider(server, { user });

@@ -1,5 +1,9 @@
 import { sql } from "kysely";
-import { createCustomer, createOnlineRider, createVendor } from "./accountFixtures.js";
+import { createCustomer, createItem, createOnlineRider, createVendor } from "./accountFixtures.js";
+
+export async function createParties(server, vendorOptions) {
+  return { customer: await createCustomer(server), vendor: await createVendor(server, vendorOptions) };
+}
 
 /** Returns the body of a quote request for one of the vendor's item. */
 export function createCart({ customer, vendor }, overrides) {
@@ -83,6 +87,13 @@ export async function createOrderFixture(server, { stage = "placed", customer, v
   fixture.order = await fixture.customer.post("/orders", await createOrderBody(fixture, bodyOverrides));
   await advanceOrder(server, fixture, stage);
   return fixture;
+}
+
+/** Returns an order fixture for one of `vendor`'s item and one `drink`, a new item named Zobo. */
+export async function createOrderWithDrink(server, { vendor, drinkPriceKobo = 500_00, ...options }) {
+  const drink = await createItem(server, vendor, { name: "Zobo", priceKobo: drinkPriceKobo });
+  const lines = [vendor.item, drink].map((item) => ({ itemId: item.id, quantity: 1 }));
+  return { ...(await createOrderFixture(server, { vendor, lines, ...options })), drink };
 }
 
 /** Returns the non-zero balance of each ledger account, debits positive. */

@@ -1,25 +1,31 @@
 import { randomUUID } from "node:crypto";
-import { insertPromotion } from "@kawo/dev/seed/insertRecords.js";
-import { createSquareVertices, createSupportAgent, createUser, POINTS } from "./accountFixtures.js";
+import { insertPromotion, insertRow } from "@kawo/dev/seed/insertRecords.js";
+import { createSquareVertices, createStaffMember, createSupportAgent, POINTS } from "./accountFixtures.js";
 import { createOrderFixture } from "./orderFixtures.js";
 
-/** Lists every route of the OpenAPI document as `{ name, method, path, access, queryFields, bodyFields }`. */
+/** Lists every OpenAPI route as `{ name, method, path, access, pathFields, queryFields, bodyFields }`. */
 export function listRoutes(server) {
   return Object.entries(server.app.swagger().paths).flatMap(([path, operations]) =>
     Object.entries(operations).map(([method, { parameters = [], requestBody, "x-access": access }]) => {
       const bodySchema = requestBody?.content["application/json"]?.schema;
       const variants = bodySchema?.oneOf ?? bodySchema?.anyOf ?? [bodySchema];
+      const listFields = (location) =>
+        parameters.filter((parameter) => parameter.in === location).map((parameter) => parameter.name);
       return {
         name: `${method.toUpperCase()} ${path}`,
         method: method.toUpperCase(),
         path,
         access,
-        queryFields: parameters.filter((parameter) => parameter.in === "query").map((parameter) => parameter.name),
+        pathFields: listFields("path"),
+        queryFields: listFields("query"),
         bodyFields: Object.keys(variants[0]?.properties ?? {}),
       };
     }),
   );
 }
+
+// For a field whose name has other valid values on another route.
+const FIELD_VALUES_BY_ROUTE = { "GET /support/orders": { state: "live" } };
 
 /** A valid value for each required request field, by name. */
 function createFieldValues({ customer, vendor, order }) {
@@ -50,7 +56,7 @@ function createFieldValues({ customer, vendor, order }) {
     line: "1 Market Road",
     lineId: order.lines[0].id,
     lines: [{ itemId: vendor.item.id, quantity: 1 }],
-    list: "vendors",
+    list: "vendor",
     logoId: null,
     minutes: 10,
     name: "Ngozi",
@@ -69,6 +75,7 @@ function createFieldValues({ customer, vendor, order }) {
     rewardId: "voucher500",
     role: "customer",
     sectionId: vendor.section.id,
+    size: "list",
     startDate: "2027-02-01",
     state: "active",
     type: "percent",
@@ -86,8 +93,14 @@ export async function createRouteScenario(server) {
   const findId = async (table, column, value) =>
     (await server.database.selectFrom(table).select("id").where(column, "=", value).executeTakeFirst()).id;
 
-  const staff = await createUser(server, { roles: ["customer", "vendor"], vendorId: vendor.id });
+  const staff = await createStaffMember(server, vendor);
   await insertPromotion(server, { vendorId: vendor.id, code: "WELCOME", type: "percent", value: 10 });
+  const photo = await insertRow(server, "photos", {
+    vendorId: vendor.id,
+    listImage: Buffer.from("list"),
+    detailImage: Buffer.from("detail"),
+    createdAt: server.clock.now(),
+  });
   await customer.post("/tickets", { role: "customer", body: "Hello" });
 
   return {
@@ -107,6 +120,7 @@ export async function createRouteScenario(server) {
       offers: await findId("offers", "orderId", order.id),
       orders: order.id,
       partners: vendor.id,
+      photos: photo.id,
       promotions: await findId("promotions", "vendorId", vendor.id),
       sections: vendor.section.id,
       staff: staff.id,
@@ -118,14 +132,19 @@ export async function createRouteScenario(server) {
   };
 }
 
-/** Sends a valid request for `route` on the scenario's resources. `overrides` replace fields, or the path's `id`. */
+/** Sends a valid request for `route` on the scenario's resources. `overrides` replace its fields' values. */
 export function requestRoute(client, route, { idsByCollection, fieldValues }, overrides) {
   const collection = /([a-z]+)\/\{id\}/.exec(route.path)?.[1];
-  const values = { ...fieldValues, id: idsByCollection[collection], ...overrides };
+  const values = {
+    ...fieldValues,
+    ...FIELD_VALUES_BY_ROUTE[route.name],
+    id: idsByCollection[collection],
+    ...overrides,
+  };
   const pickFields = (names) =>
     Object.fromEntries(names.filter((name) => name in values).map((name) => [name, values[name]]));
 
-  const path = route.path.replace("{id}", encodeURIComponent(String(values.id).toWellFormed()));
+  const path = route.path.replace(/\{(\w+)\}/g, (_, name) => encodeURIComponent(String(values[name]).toWellFormed()));
   const body = route.bodyFields.length > 0 ? pickFields(route.bodyFields) : undefined;
   return client.request(route.method, `${path}?${new URLSearchParams(pickFields(route.queryFields))}`, body);
 }

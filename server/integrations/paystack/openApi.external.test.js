@@ -1,9 +1,9 @@
 import { readFile } from "node:fs/promises";
-import { join } from "node:path";
 import { Ajv } from "ajv";
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
 import { parse as parseYaml } from "yaml";
 import { startFakePaystack } from "../../../dev/paystack/startFakePaystack.js";
+import { getExternalDataPath } from "../../test/getExternalDataPath.js";
 import { createPaystackClient } from "./createPaystackClient.js";
 
 const CHECKOUT = {
@@ -47,9 +47,7 @@ function findUndocumentedFields(definition, value) {
 }
 
 beforeAll(async () => {
-  const dataDirectory = process.env.EXTERNAL_DATA_DIRECTORY;
-  if (!dataDirectory) throw new Error("EXTERNAL_DATA_DIRECTORY must name a directory with paystack/openapi.yaml");
-  openApi = parseYaml(await readFile(join(dataDirectory, "paystack/openapi.yaml"), "utf8"), removeUntypedNullable);
+  openApi = parseYaml(await readFile(getExternalDataPath("paystack/openapi.yaml"), "utf8"), removeUntypedNullable);
   paystack = await startFakePaystack();
   client = createPaystackClient({ baseUrl: paystack.url, secretKey: paystack.secretKey });
 });

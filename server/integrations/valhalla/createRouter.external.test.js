@@ -3,6 +3,7 @@ import os from "node:os";
 import path from "node:path";
 import { createPolygon, findServingZone, findZoneShapeError } from "@kawo/domain";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { getExternalDataPath } from "../../test/getExternalDataPath.js";
 import { createRouter } from "./createRouter.js";
 import { buildRoadTiles } from "./roadTiles.js";
 
@@ -26,7 +27,7 @@ let temporaryDirectory;
 
 async function createRouterFromExtract(fileName) {
   const tilesDirectory = path.join(temporaryDirectory, fileName);
-  const extractPath = path.join(process.env.EXTERNAL_DATA_DIRECTORY, "roads", fileName);
+  const extractPath = getExternalDataPath(`roads/${fileName}`);
   await buildRoadTiles({ extractPath, tilesDirectory });
   return createRouter({ tilesDirectory });
 }
@@ -37,7 +38,6 @@ function calculateRelativeError(actual, expected) {
 
 beforeAll(async () => {
   temporaryDirectory = await mkdtemp(path.join(os.tmpdir(), "kawo-tiles-"));
-  if (!process.env.EXTERNAL_DATA_DIRECTORY) throw new Error("EXTERNAL_DATA_DIRECTORY is not set");
 });
 
 afterAll(() => rm(temporaryDirectory, { recursive: true }));

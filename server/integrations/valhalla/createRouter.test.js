@@ -1,6 +1,7 @@
 import { cp, mkdtemp, rm } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
+import { setImmediate } from "node:timers/promises";
 import {
   calculateDistanceMeters,
   createPolygon,
@@ -8,7 +9,8 @@ import {
   findServingZone,
   findZoneShapeError,
 } from "@kawo/domain";
-import { beforeAll, describe, expect, test } from "vitest";
+import { Actor } from "@valhallajs/valhallajs";
+import { beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { ensureSampleTiles } from "../../../dev/roads/sampleTiles.js";
 import { createRouter } from "./createRouter.js";
 
@@ -71,18 +73,15 @@ describe("getTravelTimes", () => {
     expect(await router.getTravelTimes([], SABO)).toEqual([]);
   });
 
-  test("lets a later getRoute call finish before most of its queue", async () => {
-    let completedCount = 0;
-    const requests = Array.from({ length: 400 }, async () => {
-      await router.getTravelTimes([LEKKI], SABO);
-      completedCount += 1;
-    });
-    await requests[0];
+  test("has at most three routes in progress, which leaves a thread for other work", async () => {
+    const blockedRouter = await createRouter({ tilesDirectory: await ensureSampleTiles() });
+    const routeSpy = vi.spyOn(Actor.prototype, "route").mockReturnValue(new Promise(() => {}));
+    onTestFinished(() => routeSpy.mockRestore());
 
-    await router.getRoute(SABO, ALAGOMEJI);
+    blockedRouter.getTravelTimes(Array(10).fill(LEKKI), SABO);
+    await setImmediate();
 
-    expect(completedCount).toBeLessThan(300);
-    await Promise.all(requests);
+    expect(routeSpy).toHaveBeenCalledTimes(3);
   });
 });
 

@@ -88,3 +88,9 @@ test("an order keeps its line after the item is deleted", async ({ server }) => 
   await fixture.vendor.owner.delete(`/vendor/items/${fixture.vendor.item.id}`);
   expect(await getOrder(fixture)).toMatchObject({ lines: [{ unitPriceKobo: 4_250_00 }] });
 });
+
+test("cuts a run of 50,000 combining marks in a name to 30", async ({ server }) => {
+  const vendor = await createVendor(server);
+  await addItem(vendor, { name: `x${"\u0301".repeat(50_000)}` });
+  expect(await listItemNames(vendor)).toEqual(["Party jollof rice", `x${"\u0301".repeat(30)}`]);
+});

@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 import { createItem, createVendor } from "../../test/accountFixtures.js";
+import { listStatusCodes } from "../../test/listStatusCodes.js";
 import { test } from "../../test/serverTest.js";
 import { listItems } from "./test/catalogueRequests.js";
 
@@ -24,7 +25,7 @@ test("accepts one of two concurrent sections whose names differ only in case", a
   const responses = await Promise.all(
     ["Drinks", "drinks"].map((name) => owner.request("POST", "/vendor/sections", { name })),
   );
-  expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 409]);
+  expect(listStatusCodes(responses)).toEqual([200, 409]);
 });
 
 test("moves a section", async ({ server }) => {

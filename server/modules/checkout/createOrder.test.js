@@ -1,17 +1,12 @@
 import { insertPromotion } from "@kawo/dev/seed/insertRecords.js";
 import { expect } from "vitest";
 import { createCustomer, createSquareVertices, createVendor, POINTS } from "../../test/accountFixtures.js";
-import { createOrderBody, createOrderFixture, listRows } from "../../test/orderFixtures.js";
+import { listStatusCodes } from "../../test/listStatusCodes.js";
+import { createOrderBody, createOrderFixture, createParties, listRows } from "../../test/orderFixtures.js";
 import { test } from "../../test/serverTest.js";
 import { issueVoucher } from "../loyalty/vouchers.js";
 
 const FIXED_KEY = { "idempotency-key": "checkout-0001" };
-
-async function createParties(server, vendorOptions) {
-  return { customer: await createCustomer(server), vendor: await createVendor(server, vendorOptions) };
-}
-
-const listStatusCodes = (responses) => responses.map((response) => response.statusCode).sort();
 
 test("a cash order starts as placed, with a number and a delivery code", async ({ server }) => {
   const { order } = await createOrderFixture(server);

@@ -1,7 +1,7 @@
 import { insertPromotion } from "@kawo/dev/seed/insertRecords.js";
 import { expect } from "vitest";
 import { createCustomer, createItem, createVendor, POINTS } from "../../test/accountFixtures.js";
-import { createCart, createOrderFixture } from "../../test/orderFixtures.js";
+import { createCart, createOrderFixture, createParties } from "../../test/orderFixtures.js";
 import { test } from "../../test/serverTest.js";
 import { issueVoucher } from "../loyalty/vouchers.js";
 
@@ -14,10 +14,6 @@ const PROTEIN_OPTIONS = [
     choices: [{ id: "turkey", name: "Turkey", priceKobo: 1_500_00 }],
   },
 ];
-
-async function createParties(server, vendorOptions) {
-  return { customer: await createCustomer(server), vendor: await createVendor(server, vendorOptions) };
-}
 
 const getQuote = (parties, overrides) => parties.customer.post("/orders/quote", createCart(parties, overrides));
 

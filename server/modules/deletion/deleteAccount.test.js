@@ -2,7 +2,14 @@ import { randomUUID } from "node:crypto";
 import { createTestIdToken } from "@kawo/dev/accounts.js";
 import { insertPromotion } from "@kawo/dev/seed/insertRecords.js";
 import { describe, expect } from "vitest";
-import { createCustomer, createOnlineRider, createUser, createVendor, POINTS } from "../../test/accountFixtures.js";
+import {
+  createCustomer,
+  createOnlineRider,
+  createStaffMember,
+  createUser,
+  createVendor,
+  POINTS,
+} from "../../test/accountFixtures.js";
 import { createTestClient } from "../../test/createTestClient.js";
 import { createOrderFixture, listRows } from "../../test/orderFixtures.js";
 import { test } from "../../test/serverTest.js";
@@ -108,18 +115,14 @@ test("signing in after a deletion creates a new account", async ({ server }) => 
 
 test("deleting an owner takes the vendor role from the staff", async ({ server }) => {
   const vendor = await createVendor(server);
-  const staffMember = await createUser(server, {
-    roles: ["customer", "vendor"],
-    activeRole: "vendor",
-    vendorId: vendor.id,
-  });
+  const staffMember = await createStaffMember(server, vendor);
   await deleteUser(server, vendor.owner);
   expect(await staffMember.get("/me")).toMatchObject({ roles: ["customer"], activeRole: "customer", vendorId: null });
 });
 
 test("deleting a staff member leaves the shop open", async ({ server }) => {
   const vendor = await createVendor(server);
-  await deleteUser(server, await createUser(server, { roles: ["customer", "vendor"], vendorId: vendor.id }));
+  await deleteUser(server, await createStaffMember(server, vendor));
   expect(await vendor.owner.get("/vendor/store")).toMatchObject({ name: "Iya Bisi Kitchen", isOpen: true });
 });
 

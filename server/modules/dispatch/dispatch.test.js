@@ -2,6 +2,7 @@ import { insertAddress } from "@kawo/dev/seed/insertRecords.js";
 import { addSeconds } from "date-fns/addSeconds";
 import { expect, vi } from "vitest";
 import { createOnlineRider, createRider, POINTS } from "../../test/accountFixtures.js";
+import { listStatusCodes } from "../../test/listStatusCodes.js";
 import { createOrderFixture, getOffer, getOrder, listRows } from "../../test/orderFixtures.js";
 import { test } from "../../test/serverTest.js";
 import { postEntries } from "../ledger/postEntries.js";
@@ -90,7 +91,7 @@ test("starts again with the nearest rider once all have been tried", async ({ se
 test("accepting twice makes one assignment", async ({ server }) => {
   const { nearRider, offer } = await createOfferFixture(server);
   const responses = await Promise.all([requestAccept(nearRider, offer), requestAccept(nearRider, offer)]);
-  expect(responses.map((response) => response.statusCode).sort()).toEqual([204, 409]);
+  expect(listStatusCodes(responses)).toEqual([204, 409]);
 });
 
 test("refuses an accept at 46 seconds before the periodic task has run", async ({ server }) => {

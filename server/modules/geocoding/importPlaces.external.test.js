@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
-import path from "node:path";
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from "@kawo/dev/databases.js";
 import { calculateDistanceMeters } from "@kawo/domain";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { createDatabase } from "../../database/createDatabase.js";
 import { migrateDatabase } from "../../database/migrateDatabase.js";
+import { getExternalDataPath } from "../../test/getExternalDataPath.js";
 import { importPlaces } from "./importPlaces.js";
 import { reverseGeocodePoint } from "./reverseGeocodePoint.js";
 import { searchPlaces } from "./searchPlaces.js";
@@ -15,10 +15,9 @@ const databaseName = `kawo_test_${randomUUID().slice(0, 8)}`;
 const database = createDatabase(getDatabaseUrl(databaseName));
 
 beforeAll(async () => {
-  if (!process.env.EXTERNAL_DATA_DIRECTORY) throw new Error("EXTERNAL_DATA_DIRECTORY is not set");
   await createDatabaseIfMissing(databaseName);
   await migrateDatabase(getDatabaseUrl(databaseName));
-  await importPlaces(database, path.join(process.env.EXTERNAL_DATA_DIRECTORY, "roads/lagos.osm.pbf"));
+  await importPlaces(database, getExternalDataPath("roads/lagos.osm.pbf"));
 });
 
 afterAll(async () => {

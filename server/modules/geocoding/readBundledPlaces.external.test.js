@@ -1,8 +1,8 @@
 import { readFile } from "node:fs/promises";
-import path from "node:path";
 import { calculateDistanceMeters } from "@kawo/domain";
 import Papa from "papaparse";
 import { beforeAll, expect, test } from "vitest";
+import { getExternalDataPath } from "../../test/getExternalDataPath.js";
 import { createPlaceNameKey } from "./placeWords.js";
 import { readBundledPlaces } from "./readBundledPlaces.js";
 
@@ -20,8 +20,7 @@ beforeAll(async () => {
 });
 
 async function readGazetteer() {
-  if (!process.env.EXTERNAL_DATA_DIRECTORY) throw new Error("EXTERNAL_DATA_DIRECTORY is not set");
-  const text = await readFile(path.join(process.env.EXTERNAL_DATA_DIRECTORY, "places/nigeria-places.csv"), "utf8");
+  const text = await readFile(getExternalDataPath("places/nigeria-places.csv"), "utf8");
   return Papa.parse(text, { header: true, skipEmptyLines: true }).data.map((row) => ({
     nameKeys: [row.name, ...row.alternate_names.split("|")].map(createPlaceNameKey),
     lat: Number(row.latitude),

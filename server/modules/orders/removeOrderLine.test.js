@@ -1,16 +1,20 @@
 import { insertPromotion } from "@kawo/dev/seed/insertRecords.js";
 import { expect } from "vitest";
-import { createItem, createVendor } from "../../test/accountFixtures.js";
-import { advanceOrder, createOrderFixture, getLedgerBalances, getOrder } from "../../test/orderFixtures.js";
+import { createVendor } from "../../test/accountFixtures.js";
+import {
+  advanceOrder,
+  createOrderFixture,
+  createOrderWithDrink,
+  getLedgerBalances,
+  getOrder,
+} from "../../test/orderFixtures.js";
 import { test } from "../../test/serverTest.js";
 
 /** A ₦10,000 subtotal with an ₦800 fee and "₦2,000 off from ₦10,000". Its second line costs ₦500. */
 async function createDiscountedOrder(server, paymentMethod) {
   const vendor = await createVendor(server, { item: { priceKobo: 9_500_00 } });
-  const drink = await createItem(server, vendor, { name: "Zobo", priceKobo: 500_00 });
   await insertPromotion(server, { vendorId: vendor.id, type: "fixed", value: 2_000_00, minSubtotalKobo: 10_000_00 });
-  const lines = [vendor.item, drink].map((item) => ({ itemId: item.id, quantity: 1 }));
-  return createOrderFixture(server, { vendor, lines, paymentMethod, stage: "accepted" });
+  return createOrderWithDrink(server, { vendor, paymentMethod, stage: "accepted" });
 }
 
 function removeLastLine({ vendor, order }) {

@@ -1,6 +1,13 @@
 import { DEMO_RIDER_APPLICATION, DEMO_VENDOR_APPLICATION } from "@kawo/dev/seed/seedApplications.js";
 import { expect } from "vitest";
-import { createRider, createSupportAgent, createUser, createVendor } from "../../test/accountFixtures.js";
+import {
+  createRider,
+  createStaffMember,
+  createSupportAgent,
+  createUser,
+  createVendor,
+} from "../../test/accountFixtures.js";
+import { listStatusCodes } from "../../test/listStatusCodes.js";
 import { test } from "../../test/serverTest.js";
 
 const APPLICATIONS = { vendor: DEMO_VENDOR_APPLICATION, rider: DEMO_RIDER_APPLICATION };
@@ -51,12 +58,12 @@ test.for([
 test("of two concurrent applications by one user, one is refused", async ({ server }) => {
   const user = await createUser(server);
   const responses = await Promise.all([sendApplication(user, "vendor"), sendApplication(user, "vendor")]);
-  expect(responses.map((response) => response.statusCode).sort()).toEqual([204, 409]);
+  expect(listStatusCodes(responses)).toEqual([204, 409]);
 });
 
 test("a shop's staff member cannot apply as a vendor", async ({ server }) => {
   const vendor = await createVendor(server);
-  const staffMember = await createUser(server, { roles: ["customer", "vendor"], vendorId: vendor.id });
+  const staffMember = await createStaffMember(server, vendor);
   expect((await sendApplication(staffMember, "vendor")).body.code).toBe("already_in_shop");
 });
 

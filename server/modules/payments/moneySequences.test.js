@@ -1,8 +1,8 @@
 import { assert, asyncProperty, array, constantFrom, nat, record } from "fast-check";
 import { expect } from "vitest";
-import { createItem, createSupportAgent, createVendor } from "../../test/accountFixtures.js";
+import { createSupportAgent, createVendor } from "../../test/accountFixtures.js";
 import { findMoneyViolations, NO_MONEY_VIOLATIONS } from "../../test/moneyInvariants.js";
-import { advanceOrder, createOrderFixture, getOrder } from "../../test/orderFixtures.js";
+import { advanceOrder, createOrderWithDrink, getOrder } from "../../test/orderFixtures.js";
 import { test } from "../../test/serverTest.js";
 
 const pickByIndex = (values, number) => values[number % values.length];
@@ -80,11 +80,9 @@ async function runSequence(server, steps) {
   await server.reset();
   server.fakePaystack.holdWebhooks();
   const vendor = await createVendor(server);
-  const drink = await createItem(server, vendor, { name: "Zobo", priceKobo: 777_77 });
-  const lines = [vendor.item, drink].map((item) => ({ itemId: item.id, quantity: 1 }));
-  const fixture = await createOrderFixture(server, {
+  const fixture = await createOrderWithDrink(server, {
     vendor,
-    lines,
+    drinkPriceKobo: 777_77,
     paymentMethod: "online",
     stage: "pending_payment",
   });

@@ -46,7 +46,8 @@ test("a repeated pay request returns the same attempt", async ({ server }) => {
   const sendPay = () =>
     customer.request("POST", `/orders/${order.id}/pay`, undefined, { "idempotency-key": "pay-0001" });
   const first = await sendPay();
-  expect((await sendPay()).body).toEqual(first.body);
+  expect(await sendPay()).toMatchObject({ statusCode: 200, body: first.body });
+  expect(await listRows(server, "paymentAttempts")).toMatchObject([{ reference: first.body.reference }]);
 });
 
 test("of two completed attempts, one is kept and the other refunded", async ({ server }) => {
@@ -107,6 +108,7 @@ test.for([{ amount: 100_00 }, { currency: "USD" }, { domain: "live" }])(
 test("stores no card data", async ({ server }) => {
   await createOrderFixture(server, { paymentMethod: "online" });
   const [{ rawResult }] = await listRows(server, "paymentAttempts");
+  expect(rawResult).toMatchObject({ status: "success" });
   expect(JSON.stringify(rawResult)).not.toMatch(/AUTH_|SIG_|408408|TEST CARDHOLDER|@/);
 });
 

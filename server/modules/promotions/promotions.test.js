@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 import { createCustomer, createVendor } from "../../test/accountFixtures.js";
+import { listStatusCodes } from "../../test/listStatusCodes.js";
 import { createCart, createOrderFixture } from "../../test/orderFixtures.js";
 import { test } from "../../test/serverTest.js";
 
@@ -94,7 +95,7 @@ test.for([
 test("only one of two concurrent promotions gets a code", async ({ server }) => {
   const { owner } = await createVendor(server);
   const responses = await Promise.all([requestCreation(owner), requestCreation(owner)]);
-  expect(responses.map((response) => response.statusCode).sort()).toEqual([200, 409]);
+  expect(listStatusCodes(responses)).toEqual([200, 409]);
 });
 
 test("returns 409 for the 51st unended promotion", async ({ server }) => {

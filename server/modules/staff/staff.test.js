@@ -1,8 +1,8 @@
 import { expect } from "vitest";
-import { createUser, createVendor } from "../../test/accountFixtures.js";
+import { createStaffMember, createUser, createVendor } from "../../test/accountFixtures.js";
+import { listStatusCodes } from "../../test/listStatusCodes.js";
 import { test } from "../../test/serverTest.js";
 import { revokeRole } from "../accounts/changeRoles.js";
-import { createStaffMember } from "./test/createStaffMember.js";
 
 const requestAddition = (vendor, email) => vendor.owner.request("POST", "/vendor/staff", { email });
 
@@ -28,6 +28,7 @@ test.for([
   ["has another email", { email: "other@kawo.test" }],
   ["has not finished signing up", { phone: null }],
   ["has requested deletion", { deletionRequestedAt: new Date("2027-01-12") }],
+  ["is a support agent", { roles: ["customer", "support"] }],
 ])("returns 404 when the only user %s", async ([, columns], { server }) => {
   await createUser(server, { email: "kemi@kawo.test", ...columns });
   const response = await requestAddition(await createVendor(server), "kemi@kawo.test");
@@ -38,7 +39,7 @@ test("only one of two vendors that add a user concurrently succeeds", async ({ s
   const vendors = [await createVendor(server), await createVendor(server)];
   const { email } = await createUser(server);
   const responses = await Promise.all(vendors.map((vendor) => requestAddition(vendor, email)));
-  expect(responses.map((response) => response.statusCode).sort()).toEqual([204, 409]);
+  expect(listStatusCodes(responses)).toEqual([204, 409]);
 });
 
 test("returns 409 for a user with a pending vendor application", async ({ server }) => {

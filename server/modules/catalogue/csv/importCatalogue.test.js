@@ -17,7 +17,7 @@ test("the preview lists additions, changes and ignored columns", async ({ server
 
 test("the preview changes nothing", async ({ server }) => {
   const vendor = await createVendor(server);
-  await previewCsv(vendor, CSV);
+  expect(await previewCsv(vendor, CSV)).toMatchObject({ changes: [{ priceKobo: 4_500_00 }] });
   expect(await listItems(vendor)).toMatchObject([{ priceKobo: 4_250_00 }]);
 });
 
@@ -34,7 +34,8 @@ test("applies the previewed rows in the file's order", async ({ server }) => {
 
 test("applies no row when one is invalid", async ({ server }) => {
   const vendor = await createVendor(server);
-  await importCsv(vendor, `${CSV}\nDrinks,Malt,free,`);
+  const response = await importCsv(vendor, `${CSV}\nDrinks,Malt,free,`);
+  expect(response).toMatchObject({ statusCode: 400, body: { code: "invalid_rows" } });
   expect(await listItems(vendor)).toMatchObject([{ priceKobo: 4_250_00 }]);
 });
 

@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 import { createSupportAgent } from "../../../test/accountFixtures.js";
+import { listStatusCodes } from "../../../test/listStatusCodes.js";
 import { getLedgerBalances, getOrder, listRows } from "../../../test/orderFixtures.js";
 import { test } from "../../../test/serverTest.js";
 import { createSupportFixture, getSupportOrder, requestOrderAction } from "../test/supportFixtures.js";
@@ -21,7 +22,6 @@ async function createBlockedRefund(server, paystackStatus = "failed") {
 const requestRetry = (fixture) => requestOrderAction(fixture, "retry-refund", { refundId: fixture.refundId });
 const requestTransfer = (fixture) =>
   requestOrderAction(fixture, "record-refund-transfer", { refundId: fixture.refundId, bankReference: "GTB-20417" });
-const listStatusCodes = (responses) => responses.map((response) => response.statusCode).sort();
 
 test("the customer sees a partial refund", async ({ server }) => {
   const fixture = await createSupportFixture(server);
@@ -95,6 +95,14 @@ test("refuses to record one bank transfer twice", async ({ server }) => {
   const fixture = await createSupportFixture(server, { paymentMethod: "cash" });
   await requestRefund(fixture, { bankReference: "GTB-20417" });
   expect(await requestRefund(fixture, { bankReference: "gtb-20417" })).toMatchObject({ statusCode: 409 });
+});
+
+test("refuses one bank reference for refunds on two orders", async ({ server }) => {
+  const firstFixture = await createSupportFixture(server, { paymentMethod: "cash" });
+  const secondFixture = await createSupportFixture(server, { paymentMethod: "cash", rider: firstFixture.rider });
+  await requestRefund(firstFixture, { bankReference: "GTB-20417" });
+  const response = await requestRefund(secondFixture, { bankReference: "GTB-20417" });
+  expect(response).toMatchObject({ statusCode: 409, body: { code: "bank_reference_used" } });
 });
 
 test("audits a refund with its agent, amount and reason", async ({ server }) => {

@@ -1,4 +1,5 @@
 import { expect } from "vitest";
+import { listStatusCodes } from "../../../test/listStatusCodes.js";
 import { getLedgerBalances } from "../../../test/orderFixtures.js";
 import { test } from "../../../test/serverTest.js";
 import { createSupportFixture, getSupportOrder, requestOrderAction } from "../test/supportFixtures.js";
@@ -53,7 +54,7 @@ test("refuses to pay a rider for an order that had none", async ({ server }) => 
 test("applies one of two concurrent decisions", async ({ server }) => {
   const fixture = await createFailedDelivery(server);
   const responses = await Promise.all([requestSettlement(fixture), requestSettlement(fixture)]);
-  expect(responses.map((response) => response.statusCode).sort()).toEqual([204, 409]);
+  expect(listStatusCodes(responses)).toEqual([204, 409]);
 });
 
 test("an unpaid vendor bears no later refund", async ({ server }) => {
