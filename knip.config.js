@@ -14,7 +14,8 @@ export default {
     dev: {
       // Its config plugins are inherited from the mobile app, which declares them.
       expo: false,
-      entry: ["app.config.js", "**/*.test.js"],
+      // Knip does not follow the exports that app/index.js reads from a conditional `require`.
+      entry: ["app.config.js", "app/*/services.js", "**/*.test.js"],
       ignoreDependencies: ["@lobehub/fluent-emoji-3d", "expo-dev-client"],
     },
     e2e: { entry: ["**/*.{test,screenshots}.js"] },

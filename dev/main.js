@@ -6,6 +6,7 @@ import { createDatabase } from "@kawo/server/database/createDatabase.js";
 import { migrateDatabase } from "@kawo/server/database/migrateDatabase.js";
 import { hasRoadTiles } from "@kawo/server/integrations/valhalla/roadTiles.js";
 import { runCommand } from "@kawo/server/scripts/runCommand.js";
+import { API_PORT } from "./app/getApiUrl.js";
 import { createDevServer } from "./createDevServer.js";
 import { createDatabaseIfMissing, getDatabaseName, getDatabaseUrl } from "./databases.js";
 import { startFakePaystack } from "./paystack/startFakePaystack.js";
@@ -14,7 +15,6 @@ import { seedDatabase } from "./seed/seedDatabase.js";
 import { startSimulator } from "./simulator/startSimulator.js";
 import { startExpo } from "./startExpo.js";
 
-const API_PORT = 3000;
 const EXPO_PORT = 8081;
 
 /** The address at which a phone on the same network reaches this machine. */

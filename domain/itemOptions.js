@@ -1,4 +1,4 @@
-import { sumBy } from "./money.js";
+import { sumBy } from "./numbers.js";
 
 /** Returns what the customer must change in one option group, or null when `choiceIds` satisfies it. */
 export function findOptionGroupError(group, choiceIds) {

@@ -1,13 +1,10 @@
+import { formatCount } from "./numbers.js";
+
 const KOBO_PER_NAIRA = 100;
 
 const NAIRA_PREFIX_PATTERN = /^(₦|NGN|N)\s*/i;
 // A comma is valid only as a thousands separator, so "1,50" and "1.500" do not match.
 const AMOUNT_PATTERN = /^(\d{1,12}|[1-9]\d{0,2}(?:,\d{3}){1,3})(?:\.(\d{1,2}))?$/;
-
-/** Formats an integer with thousands separators: 12000 gives "12,000". */
-export function formatCount(count) {
-  return String(count).replace(/\B(?=(\d{3})+$)/g, ",");
-}
 
 /** Formats non-negative kobo as an ungrouped decimal, for inputs and CSV cells: 150000 gives "1500.00". */
 export function formatNairaDecimal(amountKobo) {
@@ -34,8 +31,4 @@ export function parseNaira(text) {
 /** Returns `percent` of `amountKobo`, rounded down to a whole kobo. */
 export function calculatePercentage(amountKobo, percent) {
   return Math.floor((amountKobo * percent) / 100);
-}
-
-export function sumBy(rows, getValue) {
-  return rows.reduce((sum, row) => sum + getValue(row), 0);
 }

@@ -1,5 +1,6 @@
 import { calculateDiscountKobo } from "./discounts.js";
-import { calculatePercentage, formatNaira, sumBy } from "./money.js";
+import { calculatePercentage, formatNaira } from "./money.js";
+import { sumBy } from "./numbers.js";
 
 const SERVICE_FEE_PERCENT = 5;
 const MAX_SERVICE_FEE_KOBO = 500_00;

@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { kinks } from "@turf/kinks";
 import { calculateDistanceMeters, toGeoJsonPosition } from "./geometry.js";
-import { sumBy } from "./money.js";
+import { sumBy } from "./numbers.js";
 
 export const MIN_ZONE_VERTEX_COUNT = 3;
 export const MAX_ZONE_VERTEX_COUNT = 200;

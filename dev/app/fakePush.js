@@ -6,7 +6,7 @@ const STATUS_UPDATES = {
   delivered: { title: "Delivered", body: "Your order has arrived. Enjoy!" },
 };
 
-/** A PushService that shows no system notification. Tests drive it with the last three methods. */
+/** A PushService that shows no system notification. Tests drive it with the last two methods. */
 export function createFakePush({ socket, permission = "granted" } = {}) {
   const messageEmitter = createEmitter();
   const openEmitter = createEmitter();
@@ -24,7 +24,6 @@ export function createFakePush({ socket, permission = "granted" } = {}) {
     onMessage: messageEmitter.subscribe,
     onOpen: openEmitter.subscribe,
 
-    emitMessage: messageEmitter.emit,
     openMessage: openEmitter.emit,
     /** Emits the canned message for `status`: "accepted", "picked_up" or "delivered". */
     emitStatusUpdate(orderId, status) {

@@ -1,4 +1,4 @@
-const API_PORT = 3000;
+export const API_PORT = 3000;
 
 /** `expoHostname` is the host that serves the bundle, where `npm run dev` also runs the API. */
 export function getApiUrl(expoHostname) {

@@ -1,29 +1,26 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { text as readText } from "node:stream/consumers";
 
-export const FIXED_TOKEN = "fixed-session-token";
+const FIXED_TOKEN = "fixed-session-token";
 
 function sendJson(response, statusCode, body) {
   response.writeHead(statusCode, { "content-type": "application/json" }).end(JSON.stringify(body));
 }
 
 /**
- * Stands in for the server in the mobile tests. It issues a fixed token, answers a GET with `records[url]` or
- * `records[path]`, and stores every other request in `writes`. The business rules are tested on the real server.
+ * Stands in for the server in the mobile tests. It issues a fixed token and answers a request with `records[url]` or
+ * `records[path]`. The business rules are tested on the real server.
  */
 export async function startInMemoryApi(records) {
-  const api = { records, writes: [], isTokenRevoked: false };
+  const api = { records, isTokenRevoked: false };
 
-  const server = createServer(async (request, response) => {
+  const server = createServer((request, response) => {
     const { method, url, headers } = request;
-    const body = JSON.parse((await readText(request)) || "null");
 
     if (url === "/auth/google") return sendJson(response, 200, { token: FIXED_TOKEN, user: records["/me"] });
     if (api.isTokenRevoked || headers.authorization !== `Bearer ${FIXED_TOKEN}`) {
       return sendJson(response, 401, { code: "unauthorized", message: "Please sign in again." });
     }
-    if (method !== "GET") api.writes.push({ url, body });
 
     const record = records[url] ?? records[url.split("?")[0]];
     if (!record && method === "GET") return sendJson(response, 404, { code: "not_found", message: "Not found." });

@@ -1,4 +1,5 @@
 import { createPolygon } from "@kawo/domain";
+import { createGrantChanges } from "@kawo/server/modules/accounts/changeRoles.js";
 import { findAreaName } from "@kawo/server/modules/geocoding/findAreaName.js";
 import { getTestAuthId } from "../accounts.js";
 
@@ -19,10 +20,10 @@ export async function insertAddress(context, address) {
   return insertRow(context, "addresses", { area, isDefault: true, createdAt: context.clock.now(), ...address });
 }
 
-async function grantRole({ database }, user, role, changes) {
+async function grantActiveRole({ database }, user, role, vendorId) {
   await database
     .updateTable("users")
-    .set({ ...changes, roles: [...user.roles, role], activeRole: role })
+    .set({ ...createGrantChanges(role, vendorId), activeRole: role })
     .where("id", "=", user.id)
     .execute();
 }
@@ -41,7 +42,7 @@ export async function insertVendor(context, { owner, hours, zones, ...columns })
     ...columns,
   });
   const vendorId = vendor.id;
-  await grantRole(context, owner, "vendor", { vendorId });
+  await grantActiveRole(context, owner, "vendor", vendorId);
 
   if (hours) {
     const openingHours = WEEKDAYS.map((weekday) => ({ ...hours, vendorId, weekday }));
@@ -60,7 +61,7 @@ export function insertPromotion(context, promotion) {
 
 /** Makes `user` an approved rider. */
 export async function insertRider(context, { user, ...columns }) {
-  await grantRole(context, user, "rider");
+  await grantActiveRole(context, user, "rider");
   return insertRow(context, "riders", {
     userId: user.id,
     vehicle: "bike",

@@ -9,6 +9,7 @@ import {
 
 export const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
 export const CSV_TOO_LARGE_MESSAGE = "This file is larger than 5 MB. Split it into smaller files.";
+export const MAX_ITEM_COUNT = 20_000;
 export const MAX_OPTION_GROUP_COUNT = 10;
 export const MAX_CHOICE_COUNT = 30;
 

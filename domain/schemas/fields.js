@@ -2,6 +2,9 @@ import * as z from "zod";
 import { formatNaira } from "../money.js";
 import { normalizePhoneNumber } from "../phoneNumbers.js";
 
+export const MAX_SEARCH_LENGTH = 80;
+export const MIN_PLACE_QUERY_LENGTH = 2;
+
 const MAX_AMOUNT_KOBO = 10_000_000_00;
 const OUTSIDE_NIGERIA_MESSAGE = "Choose a spot in Nigeria.";
 

@@ -6,6 +6,8 @@ export const MAX_LINE_QUANTITY = 99;
 export const DELIVERY_CODE_LENGTH = 4;
 export const MAX_DELIVERY_NOTE_LENGTH = 300;
 export const MAX_PROMO_CODE_LENGTH = 20;
+
+const DELIVERY_CODE_PATTERN = new RegExp(`^[0-9]{${DELIVERY_CODE_LENGTH}}$`);
 const MAX_CART_LINE_COUNT = 100;
 
 const cartLineSchema = z.object({
@@ -36,7 +38,7 @@ export const newOrderSchema = cartSchema.extend({
 export const prepMinutesSchema = createIntegerSchema(MIN_PREP_MINUTES, MAX_PREP_MINUTES);
 
 export const handoverSchema = z.object({
-  deliveryCode: z.string().regex(/^\d{4}$/, "Enter the customer's 4-digit code."),
+  deliveryCode: z.string().regex(DELIVERY_CODE_PATTERN, `Enter the customer's ${DELIVERY_CODE_LENGTH}-digit code.`),
   cashCollectedKobo: z.int().min(0).nullish(),
 });
 

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
+import { connectClient } from "./connectClient.js";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -31,4 +32,11 @@ export function createDatabase(databaseUrl, { maxConnectionCount = 10 } = {}) {
     dialect: new PostgresDialect({ pool: createPool(databaseUrl, maxConnectionCount) }),
     plugins: [new CamelCasePlugin()],
   });
+}
+
+/** Returns the database after one test connection, so that a wrong `databaseUrl` fails with connectClient's message. */
+export async function connectDatabase(databaseUrl) {
+  const client = await connectClient(databaseUrl);
+  await client.end();
+  return createDatabase(databaseUrl);
 }

@@ -8,7 +8,9 @@ const KEY_LIFETIME_MS = 7 * DAY_MS;
 /**
  * Runs `work(transaction)` once per user and Idempotency-Key. `work` may return the uuid of what it created,
  * and a repeated request gets the same uuid. A refused request stores nothing.
- * Without a key it is an ordinary transaction. A route that moves money requires one in its `headers` schema.
+ * Without a key it is an ordinary transaction. A route requires one in its `headers` schema when a repeat would move
+ * money twice. It is optional for a customer's, vendor's or rider's order action: the order's state refuses a repeat
+ * of those that move money.
  */
 export function runIdempotently(context, request, work) {
   const key = request.headers["idempotency-key"];

@@ -1,4 +1,4 @@
-import { idSchema, pointSchema } from "@kawo/domain";
+import { idSchema, MAX_SEARCH_LENGTH, pointSchema } from "@kawo/domain";
 import * as z from "zod";
 
 export const idParamsSchema = z.object({ id: idSchema });
@@ -10,7 +10,10 @@ export const pointQuerySchema = z.object({
   lng: z.coerce.number().pipe(pointSchema.shape.lng),
 });
 
-export const searchTextSchema = z.string().trim().max(80, "Search for at most 80 characters.");
+export const searchTextSchema = z
+  .string()
+  .trim()
+  .max(MAX_SEARCH_LENGTH, `Search for at most ${MAX_SEARCH_LENGTH} characters.`);
 
 export const idempotencyHeadersSchema = z.looseObject({
   "idempotency-key": z.string("Send an Idempotency-Key header.").min(8).max(100),

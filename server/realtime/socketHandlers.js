@@ -1,6 +1,6 @@
 import { riderLocationSchema, SECOND_MS } from "@kawo/domain";
 import { findSessionUser } from "../modules/accounts/sessions.js";
-import { markRiderDisconnected, markRidersConnected } from "../modules/dispatch/riderPresence.js";
+import { markRiderConnected, markRiderDisconnected } from "../modules/dispatch/riderPresence.js";
 import { recordRiderLocation } from "../modules/tracking/recordRiderLocation.js";
 import { getSessionRoom, getUserRoom } from "./createRealtime.js";
 
@@ -56,7 +56,7 @@ export function registerSocketHandlers(io, context) {
     const { userId, sessionId, isRider } = socket.data;
     const isWithinRateLimit = createRateLimiter(context.clock);
     socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
-    if (isRider) trackHandler(markRidersConnected(context, [userId]));
+    if (isRider) trackHandler(markRiderConnected(context, userId));
 
     socket.on("location", (payload, callback) => {
       const acknowledge = typeof callback === "function" ? callback : () => {};

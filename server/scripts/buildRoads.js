@@ -3,6 +3,7 @@ import os from "node:os";
 import path from "node:path";
 import { downloadExtract } from "../integrations/valhalla/downloadExtract.js";
 import { buildRoadTiles, DEFAULT_ROAD_TILES_DIRECTORY } from "../integrations/valhalla/roadTiles.js";
+import { runCommand } from "./runCommand.js";
 
 const NIGERIA_EXTRACT_URL = "https://download.geofabrik.de/africa/nigeria-latest.osm.pbf";
 const PROGRESS_INTERVAL_MS = 2000;
@@ -45,14 +46,11 @@ async function buildFromUrl(url, tilesDirectory) {
 const [source = NIGERIA_EXTRACT_URL, ...extraArguments] = process.argv.slice(2);
 const tilesDirectory = process.env.ROAD_TILES_DIRECTORY || DEFAULT_ROAD_TILES_DIRECTORY;
 
-try {
+await runCommand(async () => {
   if (source.startsWith("-") || extraArguments.length > 0) throw new Error(USAGE);
   if (/^https?:\/\//.test(source)) {
     await buildFromUrl(source, tilesDirectory);
   } else {
     await buildFromFile(source, tilesDirectory);
   }
-} catch (error) {
-  console.error(error.message);
-  process.exitCode = 1;
-}
+});

@@ -10,7 +10,7 @@ export const files = {
       const { width, height } = await window.createImageBitmap(file);
       const uri = await resizePhoto({ uri: originalUri, width, height });
       const response = await fetch(uri);
-      return { uri, upload: new File([await response.blob()], "photo.jpg", { type: "image/jpeg" }) };
+      return { upload: new File([await response.blob()], "photo.jpg", { type: "image/jpeg" }) };
     } catch (error) {
       throw new Error("We couldn't open that photo. Choose another one.", { cause: error });
     } finally {

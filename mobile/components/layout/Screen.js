@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../../constants/theme.js";
 import { useBottomInset, useIsTabScreen } from "../../hooks/shared/useBottomInset.js";
-import { useIsKeyboardVisible } from "../../hooks/shared/useDeviceStatus.js";
+import { useIsKeyboardVisible } from "../../hooks/shared/useIsKeyboardVisible.js";
 import { OfflineBanner } from "../feedback/OfflineBanner.js";
 
 /** The space that scrolling content leaves at its end for the tab bar or the home indicator. */

@@ -9,7 +9,8 @@ export function useRefreshControl(query) {
 
   async function refreshQuery() {
     setIsRefreshing(true);
-    await (onlineManager.isOnline() && query.refetch());
+    // Offline, a refetch would stay pending until the connection returns.
+    if (onlineManager.isOnline()) await query.refetch();
     setIsRefreshing(false);
   }
 

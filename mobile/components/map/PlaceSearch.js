@@ -1,11 +1,11 @@
+import { MIN_PLACE_QUERY_LENGTH } from "@kawo/domain";
 import { ActivityIndicator } from "react-native";
+import { MAP_START_POINT } from "../../constants/map.js";
 import { colors } from "../../constants/theme.js";
-import { MIN_PLACE_QUERY_LENGTH, usePlaceSearch } from "../../hooks/shared/usePlaces.js";
+import { usePlaceSearch } from "../../hooks/shared/usePlaces.js";
 import { useSearchText } from "../../hooks/shared/useSearchText.js";
 import { BackButton, EmptyState, Header, QueryList, Screen, ScrollContent } from "../layout/index.js";
 import { CardList, ListRow, SearchField, Text } from "../ui/index.js";
-
-const MAP_START_POINT = { lat: 6.5095, lng: 3.3711 };
 
 export function PlaceSearch({ title, nearPoint, locateUser, onSelect, onBack }) {
   const [text, setText, query] = useSearchText();

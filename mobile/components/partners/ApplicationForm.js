@@ -4,6 +4,8 @@ import { Header, Screen, ScrollContent } from "../layout/index.js";
 import { Banner, Button, SectionTitle } from "../ui/index.js";
 import { APPLICATION_TITLES } from "./partnerText.js";
 
+export const EMPTY_BANK_ACCOUNT = { bankName: "", accountNumber: "", accountName: "" };
+
 /** The screen of an application `form`: the fields in `children`, followed by the bank account. */
 export function ApplicationForm({ type, form, rejectionReason, onInvalid, children }) {
   const { control, handleSubmit } = form;

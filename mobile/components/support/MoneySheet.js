@@ -5,16 +5,25 @@ import { Sheet } from "../layout/index.js";
 import { Button } from "../ui/index.js";
 
 /**
- * A form that moves money: its fields, a reason, and a confirmation before the mutation.
- * `createConfirmation(values)` returns the dialog's `{ title, message }`.
+ * A form that moves money: its fields, a reason when `needsReason`, and a confirmation before the mutation.
+ * `createConfirmation(values)` returns the dialog's `{ title, message, confirmLabel? }`.
  */
-export function MoneySheet({ title, submitLabel, form, mutation, createConfirmation, onClose, children }) {
+export function MoneySheet({
+  title,
+  submitLabel,
+  form,
+  mutation,
+  createConfirmation,
+  needsReason = true,
+  onClose,
+  children,
+}) {
   const { control, handleSubmit } = form;
   const dialog = useDialog();
   const { isDirty, isSubmitting } = useFormState({ control });
 
   const submitForm = handleSubmit(async (values) => {
-    const isConfirmed = await dialog.confirm({ ...createConfirmation(values), confirmLabel: "Confirm" });
+    const isConfirmed = await dialog.confirm({ confirmLabel: "Confirm", ...createConfirmation(values) });
     if (isConfirmed) mutation.mutate(values, { onSuccess: onClose });
   });
 
@@ -34,7 +43,9 @@ export function MoneySheet({ title, submitLabel, form, mutation, createConfirmat
       }
     >
       {children}
-      <FormField control={control} name="reason" label="Reason" hint="Only support sees this." multiline />
+      {needsReason && (
+        <FormField control={control} name="reason" label="Reason" hint="Only support sees this." multiline />
+      )}
     </Sheet>
   );
 }

@@ -1,11 +1,10 @@
+import { MAX_SEARCH_LENGTH } from "@kawo/domain";
 import { StyleSheet, TextInput } from "react-native";
 import { colors, radii, sizes, spacing, typography } from "../../constants/theme.js";
 import { Icon } from "./Icon.js";
 import { IconButton } from "./IconButton.js";
 import { Row } from "./Stack.js";
 import { MAX_FONT_SCALE } from "./Text.js";
-
-const MAX_QUERY_LENGTH = 80;
 
 /** A search box for a dark header. */
 export function SearchField({ label, value, onChangeText, ...props }) {
@@ -20,7 +19,7 @@ export function SearchField({ label, value, onChangeText, ...props }) {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        maxLength={MAX_QUERY_LENGTH}
+        maxLength={MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value}
         onChangeText={onChangeText}

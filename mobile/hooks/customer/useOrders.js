@@ -6,7 +6,8 @@ const PAYMENT_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 /** `state` is "active", "past" or "favourite". */
 export function useOrders(state) {
-  return usePagedQuery("/orders", { ...STORED_OFFLINE, params: { state } });
+  const meta = { ...STORED_OFFLINE.meta, isHistory: state !== "active" };
+  return usePagedQuery("/orders", { ...STORED_OFFLINE, meta, params: { state } });
 }
 
 /** Polling covers a payment whose confirmation timed out, and a network that blocks the socket. */

@@ -4,7 +4,7 @@ import {
 } from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useEffect, useSyncExternalStore } from "react";
-import { AppState, Keyboard } from "react-native";
+import { AppState } from "react-native";
 
 /** Tells React Query when the phone is connected and the app is in front, so that it refetches on both. */
 export function useDeviceStatus() {
@@ -20,15 +20,6 @@ export function useDeviceStatus() {
     );
     return () => subscription.remove();
   }, []);
-}
-
-function subscribeToKeyboard(onChange) {
-  const subscriptions = ["keyboardDidShow", "keyboardDidHide"].map((event) => Keyboard.addListener(event, onChange));
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
-export function useIsKeyboardVisible() {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
 }
 
 export function useIsOnline() {

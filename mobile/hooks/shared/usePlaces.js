@@ -1,7 +1,6 @@
+import { MIN_PLACE_QUERY_LENGTH } from "@kawo/domain";
 import { keepPreviousData } from "@tanstack/react-query";
 import { useApiQuery } from "../../api/useApiQuery.js";
-
-export const MIN_PLACE_QUERY_LENGTH = 2;
 
 /** Suggests places for `query`, those near the optional `point` first. */
 export function usePlaceSearch(query, point) {

@@ -20,7 +20,8 @@ const ENDED_ORDER_PATHS = [
 ];
 const TICKET_PATHS = ["/tickets", "/support/tickets"];
 
-const isLiveQuery = (query) => !["past", "favourite"].includes(query.queryKey.at(-1).state);
+// A change to an active order does not refetch the lists marked `isHistory`.
+const isLiveQuery = (query) => !query.meta?.isHistory;
 
 /** An event says what changed. The data comes from the API, so a missed event costs nothing after a refetch. */
 const EVENT_HANDLERS = {

@@ -16,9 +16,13 @@ export function useTracking(orderId, select) {
 export function applyTrackingUpdate(queryClient, update) {
   const path = getTrackingPath(update.orderId);
   const tracking = queryClient.getQueryData(createQueryKey(path));
-  if (tracking && update.revision <= tracking.revision) return;
+  if (!tracking) {
+    invalidatePaths(queryClient, [path]);
+    return;
+  }
+  if (update.revision <= tracking.revision) return;
 
-  if (tracking) queryClient.setQueryData(createQueryKey(path), { ...tracking, ...update });
+  queryClient.setQueryData(createQueryKey(path), { ...tracking, ...update });
   // An event carries the route only when it changed, so a gap in the revisions may hide a new one.
-  if (update.revision !== tracking?.revision + 1) invalidatePaths(queryClient, [path]);
+  if (update.revision > tracking.revision + 1) invalidatePaths(queryClient, [path]);
 }

@@ -25,7 +25,7 @@ export function useActiveVendorOrders({ enabled = true } = {}) {
 }
 
 export function usePastVendorOrders() {
-  return usePagedQuery("/vendor/orders", { params: { state: "past" } });
+  return usePagedQuery("/vendor/orders", { meta: { isHistory: true }, params: { state: "past" } });
 }
 
 export function useVendorOrder(orderId) {

@@ -1,7 +1,6 @@
 import { riderApplicationSchema } from "@kawo/domain";
-import { useSchemaForm } from "../../components/forms/index.js";
-import { ChoiceField, CodeField, EMPTY_BANK_ACCOUNT } from "../../components/partners/applicationFields.js";
-import { ApplicationForm } from "../../components/partners/ApplicationForm.js";
+import { ChoiceField, CodeField, useSchemaForm } from "../../components/forms/index.js";
+import { ApplicationForm, EMPTY_BANK_ACCOUNT } from "../../components/partners/ApplicationForm.js";
 import { ApplicationGate } from "../../components/partners/ApplicationGate.js";
 import { SectionTitle } from "../../components/ui/index.js";
 import { VEHICLE_APPEARANCE } from "../../constants/labels.js";

@@ -1,10 +1,9 @@
 import { formatPhoneNumber, vendorApplicationSchema } from "@kawo/domain";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { FormField, useSchemaForm } from "../../components/forms/index.js";
+import { ChoiceField, CodeField, FormField, useSchemaForm } from "../../components/forms/index.js";
 import { PinPicker } from "../../components/map/PinPicker.js";
-import { ChoiceField, CodeField, EMPTY_BANK_ACCOUNT } from "../../components/partners/applicationFields.js";
-import { ApplicationForm } from "../../components/partners/ApplicationForm.js";
+import { ApplicationForm, EMPTY_BANK_ACCOUNT } from "../../components/partners/ApplicationForm.js";
 import { ApplicationGate } from "../../components/partners/ApplicationGate.js";
 import { CardList, ListRow, SectionTitle } from "../../components/ui/index.js";
 import { CATEGORY_APPEARANCE } from "../../constants/labels.js";

@@ -18,7 +18,7 @@ export const files = {
 
     try {
       const uri = await resizePhoto(result.assets[0]);
-      return { uri, upload: { uri, name: "photo.jpg", type: "image/jpeg" } };
+      return { upload: { uri, name: "photo.jpg", type: "image/jpeg" } };
     } catch (error) {
       throw new Error("We couldn't open that photo. Choose another one.", { cause: error });
     }
@@ -33,7 +33,7 @@ export const files = {
   },
 
   async shareTextFile({ name, text, mimeType }) {
-    // `name` can contain a vendor's name, and so a path separator.
+    // A path separator in `name` would point to another directory.
     const file = new File(Paths.cache, name.replace(/[^\w.-]+/g, "-"));
     file.create({ overwrite: true });
     file.write(text);

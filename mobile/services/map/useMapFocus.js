@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from "react";
+import { MAP_START_POINT } from "../../constants/map.js";
 
 /** Lagos, shown until there is a focus point. */
-export const DEFAULT_CAMERA = { center: { lat: 6.5095, lng: 3.3711 }, zoom: 12 };
+export const DEFAULT_CAMERA = { center: MAP_START_POINT, zoom: 12 };
 /** The space, in layout points, that keeps a fitted marker clear of the edges and the overlays. */
 export const FOCUS_MARGIN = 32;
 

@@ -1,7 +1,6 @@
-import { formatCount } from "@kawo/domain";
+import { formatCount, MAX_ITEM_COUNT } from "@kawo/domain";
 import { RequestError } from "../../http/errors.js";
 
-export const MAX_ITEM_COUNT = 20_000;
 const MAX_SECTION_COUNT = 300;
 
 function checkCount(count, maxCount, pluralNoun) {

@@ -40,6 +40,7 @@ export async function insertOrder({ database, clock, config }, { customerId, quo
     discount,
     promotionId: discount && discount.source !== "voucher" ? discount.id : null,
     commissionPercent: config.commissionPercent,
+    // Every order starts unpaid. placeCashOrder converts a cash order in the same transaction.
     paymentMethod: "online",
     paymentStatus: "pending",
     deliveryCode: generateCode("0123456789", DELIVERY_CODE_LENGTH),

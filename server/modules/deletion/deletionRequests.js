@@ -1,6 +1,7 @@
 import { DAY_MS, DELETION_DEADLINE_DAYS, DELETION_WITHDRAWAL_DAYS } from "@kawo/domain";
 import { addMilliseconds } from "date-fns/addMilliseconds";
 import { RequestError } from "../../http/errors.js";
+import { publishAccountChange } from "../accounts/publishAccountChange.js";
 import { listVendorStaffIds, lockUser } from "../accounts/userQueries.js";
 import { setRiderOffline } from "../dispatch/riderAvailability.js";
 import { getUserPartners, updatePartner } from "../partners/partnerRows.js";
@@ -19,9 +20,9 @@ export async function getDeletionStatus(context, user) {
   };
 }
 
-async function setDeletionRequestedAt({ database, realtime }, userId, deletionRequestedAt) {
-  await database.updateTable("users").set({ deletionRequestedAt }).where("id", "=", userId).execute();
-  realtime.emitToUsers([userId], "account:updated", {});
+async function setDeletionRequestedAt(transaction, userId, deletionRequestedAt) {
+  await transaction.database.updateTable("users").set({ deletionRequestedAt }).where("id", "=", userId).execute();
+  publishAccountChange(transaction, [userId]);
 }
 
 /** Starts the withdrawal period and stops the user's new work. A repeated request keeps the first one's date. */
@@ -32,9 +33,10 @@ export async function requestDeletion(transaction, userId) {
 
   const { vendor, rider } = await getUserPartners(transaction, userId);
   if (rider) await setRiderOffline(transaction, userId);
-  if (vendor?.id === user.vendorId) {
+  const ownsApprovedVendor = vendor !== null && vendor.id === user.vendorId;
+  if (ownsApprovedVendor) {
     await updatePartner(transaction, vendor, { isOpenOverride: false });
-    transaction.realtime.emitToUsers(await listVendorStaffIds(transaction, vendor.id), "account:updated", {});
+    publishAccountChange(transaction, await listVendorStaffIds(transaction, vendor.id));
   }
 }
 

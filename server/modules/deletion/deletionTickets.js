@@ -1,10 +1,10 @@
 import { DELETION_DEADLINE_DAYS } from "@kawo/domain";
 import { addMessage } from "../tickets/addMessage.js";
 import { publishTicketChange } from "../tickets/publishTicketChange.js";
-import { getQueueRank } from "../tickets/queueRank.js";
+import { createTicketColumns } from "../tickets/ticketRows.js";
 import { listDeletionBlockers } from "./deletionBlockers.js";
 
-const DELAY_TICKET = { role: "customer", subject: "Data deletion is delayed", isSystemAlert: true, status: "open" };
+const DELAY_TICKET = { role: "customer", subject: "Data deletion is delayed", isSystemAlert: true };
 
 const BLOCKER_DESCRIPTIONS = {
   order: "an order that isn't finished",
@@ -26,10 +26,9 @@ export async function reportDeletionDelay(transaction, { id: userId }) {
   const now = clock.now();
   await database.updateTable("users").set({ deletionDelayedAt: now }).where("id", "=", userId).execute();
 
-  const times = { statusChangedAt: now, lastMessageAt: now, createdAt: now };
   const ticket = await database
     .insertInto("tickets")
-    .values({ ...DELAY_TICKET, ...times, userId, queueRank: getQueueRank(null) })
+    .values({ ...createTicketColumns(null, now), ...DELAY_TICKET, userId })
     .returningAll()
     .executeTakeFirstOrThrow();
   const body = describeDelay(await listDeletionBlockers(transaction, userId));

@@ -55,7 +55,7 @@ export function selectReachableRiders(database, now) {
     .leftJoin("orders", (join) => join.onRef("orders.riderId", "=", "riders.userId").on("orders.endedAt", "is", null))
     .innerJoin("users", "users.id", "riders.userId")
     .select(["users.id", "users.vendorId"])
-    .select((eb) => selectAccountBalance(eb, "rider_cash", "riders.userId").as("cashHeldKobo"))
+    .select((eb) => selectAccountBalance(eb, ["rider_cash"], "riders.userId").as("cashHeldKobo"))
     .where("riders.online", "=", true)
     .where("riders.connectedUntil", ">", now)
     .where(hasNoOpenOffer("offers.riderId", "riders.userId"));

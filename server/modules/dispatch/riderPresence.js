@@ -6,16 +6,11 @@ export const PRESENCE_REFRESH_INTERVAL_MS = 15 * SECOND_MS;
 // Riders on a process that was killed stop getting offers after this long.
 const PRESENCE_LIFETIME_MS = 40 * SECOND_MS;
 
-/** Skips locked riders, so that this many-row update cannot deadlock. The next refresh reaches them in time. */
-export async function markRidersConnected({ database, clock }, userIds) {
-  const riderIds = database
-    .selectFrom("riders")
-    .select("userId")
-    .where("userId", "=", sql`any(${userIds})`);
+export async function markRiderConnected({ database, clock }, userId) {
   await database
     .updateTable("riders")
     .set({ connectedUntil: addMilliseconds(clock.now(), PRESENCE_LIFETIME_MS) })
-    .where("userId", "in", userIds.length > 1 ? riderIds.forNoKeyUpdate().skipLocked() : riderIds)
+    .where("userId", "=", userId)
     .execute();
 }
 
@@ -23,6 +18,17 @@ export async function markRiderDisconnected({ database }, userId) {
   await database.updateTable("riders").set({ connectedUntil: null }).where("userId", "=", userId).execute();
 }
 
-export function refreshRiderPresence(context) {
-  return markRidersConnected(context, context.realtime.listLocalUserIds());
+/** Skips locked riders, so that this many-row update cannot deadlock. The next refresh reaches them in time. */
+export async function refreshRiderPresence({ database, clock, realtime }) {
+  const unlockedRiderIds = database
+    .selectFrom("riders")
+    .select("userId")
+    .where("userId", "=", sql`any(${realtime.listLocalUserIds()})`)
+    .forNoKeyUpdate()
+    .skipLocked();
+  await database
+    .updateTable("riders")
+    .set({ connectedUntil: addMilliseconds(clock.now(), PRESENCE_LIFETIME_MS) })
+    .where("userId", "in", unlockedRiderIds)
+    .execute();
 }

@@ -1,12 +1,12 @@
 import { sumBy } from "@kawo/domain";
 import { sql } from "kysely";
 
-/** SQL subquery: the sum of `account`'s entries, debits positive, for the partner whose id is in `partnerIdColumn`. */
-export function selectAccountBalance(eb, account, partnerIdColumn) {
+/** SQL subquery: the sum of the entries in `accounts`, debits positive, for the partner in `partnerIdColumn`. */
+export function selectAccountBalance(eb, accounts, partnerIdColumn) {
   return eb
     .selectFrom("ledgerTotals")
     .select(sql`coalesce(sum(amount_kobo), 0)`.as("balanceKobo"))
-    .where("account", "=", account)
+    .where("account", "in", accounts)
     .whereRef("partnerId", "=", partnerIdColumn);
 }
 
@@ -22,6 +22,7 @@ async function loadTotals({ database }, partnerId) {
 /** `balanceKobo` is what Kawo owes the vendor: sales less every other amount. */
 export async function getVendorBalance(context, vendorId) {
   const sumEntries = await loadTotals(context, vendorId);
+  // `0 - sum` is 0 for a zero sum, where `-sum` would be -0.
   return {
     salesKobo: 0 - sumEntries("vendor_payable", "sale"),
     promotionsKobo: sumEntries("vendor_payable", "promotion"),

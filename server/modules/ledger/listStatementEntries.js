@@ -6,7 +6,7 @@ export function listStatementEntries({ database }, { partnerId, account, cursor 
   const entries = database
     .selectFrom("ledgerEntries")
     .leftJoin("orders", "orders.id", "ledgerEntries.orderId")
-    .select(["ledgerEntries.id", "kind", "bankReference", "ledgerEntries.createdAt", "orderId"])
+    .select(["ledgerEntries.id", "kind", "bankReference", "ledgerEntries.createdAt"])
     .select(["orders.number as orderNumber", sql`-amount_kobo`.as("amountKobo")])
     .where("partnerId", "=", partnerId)
     .where("account", "=", account);

@@ -8,7 +8,6 @@ const statementEntrySchema = z.object({
   id: z.int(),
   kind: z.enum(["sale", "promotion", "commission", "refund", "payout"]),
   amountKobo: z.int(),
-  orderId: z.string().nullable(),
   orderNumber: z.string().nullable(),
   bankReference: z.string().nullable(),
   createdAt: z.date(),

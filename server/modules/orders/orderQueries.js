@@ -1,4 +1,3 @@
-import { calculateEarnedPoints } from "@kawo/domain";
 import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 import { fetchPage } from "../../database/fetchPage.js";
 import { createNotFoundError } from "../../http/errors.js";
@@ -53,7 +52,6 @@ function addDerivedFields(order, actor) {
   return {
     ...order,
     allowedActions: listAllowedActions(order, actor.role),
-    earnedPoints: calculateEarnedPoints(order.subtotalKobo, order.discountKobo),
     isCodeLocked: order.wrongCodeCount >= MAX_WRONG_CODE_COUNT,
   };
 }

@@ -64,7 +64,6 @@ export const sharedOrderSchema = z.object({
   prepMinutes: z.int().nullable(),
   createdAt: z.date(),
   placedAt: optionalDateSchema,
-  acceptedAt: optionalDateSchema,
   prepDeadlineAt: optionalDateSchema,
   readyAt: optionalDateSchema,
   pickedUpAt: optionalDateSchema,
@@ -82,7 +81,6 @@ export const customerOrderSchema = sharedOrderSchema.extend({
   paidKobo: z.int(),
   refundedKobo: z.int(),
   refunds: z.array(refundSchema),
-  earnedPoints: z.int(),
   isFavourite: z.boolean(),
   review: z.object({ rating: z.int(), comment: z.string() }).nullable(),
 });

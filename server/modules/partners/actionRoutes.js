@@ -1,6 +1,6 @@
 import { partnerTransferSchema, reasonSchema } from "@kawo/domain";
 import { runInTransaction } from "../../database/runInTransaction.js";
-import { runIdempotently } from "../../http/idempotency.js";
+import { createIdempotentRoute } from "../../http/createIdempotentRoute.js";
 import { idempotencyHeadersSchema, idParamsSchema, noContentResponse } from "../../http/schemas.js";
 import { recordPayout, recordRemittance } from "./recordTransfer.js";
 import { approveApplication, rejectApplication } from "./reviewApplication.js";
@@ -21,13 +21,10 @@ const TRANSFER_ROUTES = [
 const readActionInput = ({ user, params, body }) => ({ ...body, partnerId: params.id, agent: user });
 
 export function registerActionRoutes(app, context) {
-  const config = { access: "support" };
-  const sharedSchema = { params: idParamsSchema, response: noContentResponse };
-
   for (const { path, run, ...schema } of STATUS_ROUTES) {
     app.post(`/support/partners/:id/${path}`, {
-      config,
-      schema: { ...sharedSchema, ...schema },
+      config: { access: "support" },
+      schema: { ...schema, params: idParamsSchema, response: noContentResponse },
       handler: async (request, reply) => {
         await runInTransaction(context, (transaction) => run(transaction, readActionInput(request)));
         reply.status(204);
@@ -36,13 +33,15 @@ export function registerActionRoutes(app, context) {
   }
 
   for (const { path, run, summary } of TRANSFER_ROUTES) {
-    app.post(`/support/partners/:id/${path}`, {
-      config,
-      schema: { ...sharedSchema, summary, headers: idempotencyHeadersSchema, body: partnerTransferSchema },
-      handler: async (request, reply) => {
-        await runIdempotently(context, request, (transaction) => run(transaction, readActionInput(request)));
-        reply.status(204);
-      },
-    });
+    app.post(
+      `/support/partners/:id/${path}`,
+      createIdempotentRoute(context, {
+        access: "support",
+        summary,
+        headers: idempotencyHeadersSchema,
+        body: partnerTransferSchema,
+        run: (transaction, request) => run(transaction, readActionInput(request)),
+      }),
+    );
   }
 }

@@ -39,7 +39,7 @@ export async function getPartnerDetails(context, { partnerId, agent }) {
     getPartnerBalance(context, partner),
     isVendorApplication ? listSimilarVendors(context, partner) : [],
   ]);
-  const isOwn = isOwnPartner(agent, partner);
-  const allowedActions = isOwn ? [] : listAllowedActions(partner, balance);
-  return { ...partner, ...balance, user, similarVendors, isOwn, allowedActions };
+  const hasConflictOfInterest = isOwnPartner(agent, partner);
+  const allowedActions = hasConflictOfInterest ? [] : listAllowedActions(partner, balance);
+  return { ...partner, ...balance, user, similarVendors, hasConflictOfInterest, allowedActions };
 }

@@ -2,15 +2,10 @@ import { normalizePhoneNumber } from "@kawo/domain";
 import { sql } from "kysely";
 import { fetchPage } from "../../database/fetchPage.js";
 import { matchSearchText } from "../../database/matchSearchText.js";
+import { selectAccountBalance } from "../ledger/balanceQueries.js";
 
 const APPROVED_STATUSES = ["active", "suspended", "closed"];
-
-function sumPartnerAccounts(accounts) {
-  return sql`(
-    select coalesce(sum(amount_kobo), 0) from ledger_totals
-    where partner_id = partners.id and account in (${sql.join(accounts)})
-  )`;
-}
+const PAYABLE_ACCOUNTS = ["vendor_payable", "rider_payable"];
 
 const FILTER_CONDITIONS = {
   all: sql`status <> 'closed'`,
@@ -31,8 +26,8 @@ function selectPartners(database, query) {
   return database
     .selectFrom("partners")
     .selectAll()
-    .select(sql`-${sumPartnerAccounts(["vendor_payable", "rider_payable"])}`.as("balanceKobo"))
-    .select(sumPartnerAccounts(["rider_cash"]).as("cashHeldKobo"))
+    .select((eb) => eb.neg(selectAccountBalance(eb, PAYABLE_ACCOUNTS, "partners.id")).as("balanceKobo"))
+    .select((eb) => selectAccountBalance(eb, ["rider_cash"], "partners.id").as("cashHeldKobo"))
     .$if(Boolean(query), (partners) => partners.where(matchPartner(query)));
 }
 

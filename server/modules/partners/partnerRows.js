@@ -1,5 +1,6 @@
-import { createNotFoundError, RequestError } from "../../http/errors.js";
+import { createNotFoundError } from "../../http/errors.js";
 import { lockUser } from "../accounts/userQueries.js";
+import { checkNoConflictOfInterest } from "../support/conflictOfInterest.js";
 
 const TABLES_BY_TYPE = { vendor: { table: "vendors", idColumn: "id" }, rider: { table: "riders", idColumn: "userId" } };
 
@@ -25,9 +26,7 @@ export function isOwnPartner(agent, partner) {
 /** Locks a partner's user and then the partner, unless it is `agent` or the shop that they own or work for. */
 export async function lockPartner(transaction, { partnerId, agent }) {
   const partner = await getPartner(transaction, partnerId);
-  if (isOwnPartner(agent, partner)) {
-    throw new RequestError(403, "own_account", "Another agent has to do this for your own account or shop.");
-  }
+  checkNoConflictOfInterest({ hasConflictOfInterest: isOwnPartner(agent, partner) });
   const { table, idColumn } = TABLES_BY_TYPE[partner.type];
   const user = await lockUser(transaction, partner.userId);
   await transaction.database

@@ -1,6 +1,7 @@
 import { formatNaira } from "@kawo/domain";
 import { RequestError } from "../../http/errors.js";
 import { notifyUsers } from "../../realtime/notifyUsers.js";
+import { publishAccountChange } from "../accounts/publishAccountChange.js";
 import { addAuditEntry } from "../audit/auditEntries.js";
 import { checkBankReferenceUnused } from "../ledger/checkBankReferenceUnused.js";
 import { postEntries } from "../ledger/postEntries.js";
@@ -19,7 +20,7 @@ async function postTransfer(transaction, { partner, agent, amountKobo, bankRefer
   const action = `recorded_${kind}`;
   await addAuditEntry(transaction, { agentId: agent.id, action, reason, amountKobo, partnerId: partner.id });
   // A shop's staff are not told: only its owner sees money.
-  transaction.realtime.emitToUsers([partner.userId], "account:updated", {});
+  publishAccountChange(transaction, [partner.userId]);
   notifyUsers(transaction, [partner.userId], { role: partner.type, title, body: reason });
 }
 

@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 import { createSupportAgent } from "../../test/accountFixtures.js";
+import { listStatusCodes } from "../../test/listStatusCodes.js";
 import { getLedgerBalances } from "../../test/orderFixtures.js";
 import { test as serverTest } from "../../test/serverTest.js";
 import { createRiderWithBalance, createVendorWithBalance } from "./test/balanceFixtures.js";
@@ -15,8 +16,6 @@ const test = serverTest.extend({
 function sendTransfer(agent, partner, { path = "payouts", amountKobo, bankReference = "NIP-0001", headers }) {
   return agent.request("POST", `/support/partners/${partner.id}/${path}`, { amountKobo, bankReference }, headers);
 }
-
-const listStatusCodes = (responses) => responses.map((response) => response.statusCode).sort();
 
 test("a payout shows on the vendor's statement", async ({ agent, vendor }) => {
   await sendTransfer(agent, vendor, { amountKobo: 6_000_00 });
@@ -67,6 +66,12 @@ test("a remittance lowers the cash held and leaves the earnings", async ({ agent
   expect(await rider.get("/rider/earnings")).toMatchObject({ balanceKobo: 8_000_00, cashHeldKobo: 3_000_00 });
 });
 
+test("a remittance of exactly the net amount leaves no earnings and no cash held", async ({ server, agent }) => {
+  const rider = await createRiderWithBalance(server, { balanceKobo: 2_000_00, cashHeldKobo: 5_000_00 });
+  await sendTransfer(agent, rider, { path: "remittances", amountKobo: 3_000_00 });
+  expect(await rider.get("/rider/earnings")).toMatchObject({ balanceKobo: 0, cashHeldKobo: 0 });
+});
+
 test("a remittance above the cash held is refused", async ({ agent, rider }) => {
   const response = await sendTransfer(agent, rider, { path: "remittances", amountKobo: 5_000_01 });
   expect(response.body.message).toBe("That is more than the ₦5,000.00 of cash held.");
@@ -91,5 +96,5 @@ test("a payout is in the partner's audit log", async ({ agent, vendor }) => {
 test.for(["payouts", "remittances"])("an agent who rides cannot record their own %s", async (path, { server }) => {
   const rider = await createRiderWithBalance(server, { ...RIDER_BALANCE, roles: ["customer", "support"] });
   const response = await sendTransfer(rider, rider, { path, amountKobo: 1_000_00 });
-  expect(response).toMatchObject({ statusCode: 403, body: { code: "own_account" } });
+  expect(response).toMatchObject({ statusCode: 403, body: { code: "conflict_of_interest" } });
 });

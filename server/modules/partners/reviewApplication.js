@@ -1,6 +1,7 @@
 import { RequestError } from "../../http/errors.js";
 import { notifyUsers } from "../../realtime/notifyUsers.js";
 import { grantRole } from "../accounts/changeRoles.js";
+import { publishAccountChange } from "../accounts/publishAccountChange.js";
 import { transitionPartner } from "./transitionPartner.js";
 
 const APPROVAL_NOTIFICATIONS = {
@@ -24,6 +25,6 @@ export async function approveApplication(transaction, { partnerId, agent }) {
 
 export async function rejectApplication(transaction, { partnerId, agent, reason }) {
   const { userId } = await transitionPartner(transaction, { partnerId, agent, action: "reject", reason });
-  transaction.realtime.emitToUsers([userId], "account:updated", {});
+  publishAccountChange(transaction, [userId]);
   notifyUsers(transaction, [userId], { role: "customer", title: "Your application was not approved", body: reason });
 }

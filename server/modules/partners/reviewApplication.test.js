@@ -1,6 +1,7 @@
 import { DEMO_RIDER_APPLICATION, DEMO_VENDOR_APPLICATION } from "@kawo/dev/seed/seedApplications.js";
 import { expect } from "vitest";
 import { createSupportAgent, createUser, createVendor } from "../../test/accountFixtures.js";
+import { listStatusCodes } from "../../test/listStatusCodes.js";
 import { test } from "../../test/serverTest.js";
 import { grantRole } from "../accounts/changeRoles.js";
 
@@ -48,13 +49,13 @@ test("of a concurrent approval and rejection, one is refused", async ({ server }
     agent.request("POST", `${path}/approve`),
     agent.request("POST", `${path}/reject`, { reason: "No licence" }),
   ]);
-  expect(responses.map((response) => response.statusCode).sort()).toEqual([204, 409]);
+  expect(listStatusCodes(responses)).toEqual([204, 409]);
 });
 
 test.for(["approve", "reject"])("an agent cannot %s their own application", async (action, { server }) => {
   const { applicant, path } = await createVendorApplication(server, { applicant: await createSupportAgent(server) });
   const response = await applicant.request("POST", `${path}/${action}`, { reason: "Checked" });
-  expect(response).toMatchObject({ statusCode: 403, body: { code: "own_account" } });
+  expect(response).toMatchObject({ statusCode: 403, body: { code: "conflict_of_interest" } });
 });
 
 test("a customer cannot approve an application", async ({ server }) => {

@@ -38,7 +38,7 @@ export const partnerDetailsSchema = applicationSchema.extend({
   payableKobo: z.int(),
   user: z.object({ name: z.string(), email: optionalTextSchema, deletionRequestedAt: z.date().nullable() }),
   similarVendors: z.array(z.object({ id: z.string(), name: z.string(), area: z.string() })),
-  isOwn: z.boolean(),
+  hasConflictOfInterest: z.boolean(),
   allowedActions: z.array(z.string()),
 });
 

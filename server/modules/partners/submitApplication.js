@@ -1,4 +1,5 @@
 import { RequestError } from "../../http/errors.js";
+import { publishAccountChange } from "../accounts/publishAccountChange.js";
 import { checkNoDeletionRequest, listSupportAgentIds, lockUser } from "../accounts/userQueries.js";
 import { findAreaName } from "../geocoding/findAreaName.js";
 import { getUserPartners, updatePartner } from "./partnerRows.js";
@@ -19,7 +20,7 @@ function checkCanApply(user, type, previousApplication) {
 
 /** Inserts a pending partner into `table`, or replaces the user's rejected application. */
 async function saveApplication(transaction, { userId, type, table, columns }) {
-  const { database, clock, realtime } = transaction;
+  const { database, clock } = transaction;
   const user = await lockUser(transaction, userId);
   const previousApplication = (await getUserPartners(transaction, userId))[type];
   checkCanApply(user, type, previousApplication);
@@ -27,7 +28,7 @@ async function saveApplication(transaction, { userId, type, table, columns }) {
   const values = { ...columns, status: "pending", statusReason: null, createdAt: clock.now() };
   if (previousApplication) await updatePartner(transaction, previousApplication, values);
   else await database.insertInto(table).values(values).execute();
-  realtime.emitToUsers(await listSupportAgentIds(transaction), "account:updated", {});
+  publishAccountChange(transaction, await listSupportAgentIds(transaction));
 }
 
 export async function submitVendorApplication(transaction, { userId, application }) {

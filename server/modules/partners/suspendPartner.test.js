@@ -61,5 +61,5 @@ test("an agent cannot reinstate the shop that they work for", async ({ server })
   const vendor = await createVendor(server, { status: "suspended" });
   const agent = await createSupportAgent(server, { roles: ["customer", "vendor", "support"], vendorId: vendor.id });
   const response = await agent.request("POST", `/support/partners/${vendor.id}/reinstate`, { reason: "Resolved" });
-  expect(response).toMatchObject({ statusCode: 403, body: { code: "own_account" } });
+  expect(response).toMatchObject({ statusCode: 403, body: { code: "conflict_of_interest" } });
 });

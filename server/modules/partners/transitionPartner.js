@@ -1,6 +1,4 @@
 import { RequestError } from "../../http/errors.js";
-import { notifyUsers } from "../../realtime/notifyUsers.js";
-import { listVendorStaffIds } from "../accounts/userQueries.js";
 import { addAuditEntry } from "../audit/auditEntries.js";
 import { lockPartner, updatePartner } from "./partnerRows.js";
 
@@ -32,11 +30,4 @@ export async function transitionPartner(transaction, { partnerId, agent, action,
   await updatePartner(transaction, partner, { status: to, statusReason: to === "active" ? null : reason });
   await addAuditEntry(transaction, { agentId: agent.id, action: auditAction, reason, partnerId });
   return partner;
-}
-
-/** Shows `{ title, body }` to an approved rider or to a vendor's staff, and makes their apps refetch. */
-export async function notifyPartner(transaction, partner, notification) {
-  const userIds = partner.type === "vendor" ? await listVendorStaffIds(transaction, partner.id) : [partner.userId];
-  transaction.realtime.emitToUsers(userIds, "account:updated", {});
-  notifyUsers(transaction, userIds, { ...notification, role: partner.type });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { formatNaira } from "@kawo/domain";
+import { formatNaira, REFUND_ARRIVAL_MESSAGE } from "@kawo/domain";
 import { enqueueJob, SUBMIT_REFUND_QUEUE } from "../../jobs/createJobQueue.js";
 import { postEntries } from "../ledger/postEntries.js";
 import { reverseOrderPoints } from "../loyalty/orderPoints.js";
@@ -40,7 +40,7 @@ async function insertRefund(transaction, order, { paymentAttemptId, cause, amoun
   if (paymentAttemptId) await enqueueJob(transaction, SUBMIT_REFUND_QUEUE, { refundId: refund.id });
 
   await publishOrderChange(transaction, order, {
-    customer: { title: `${formatNaira(amountKobo)} refunded`, body: "It reaches your bank in 3 to 10 working days." },
+    customer: { title: `${formatNaira(amountKobo)} refunded`, body: REFUND_ARRIVAL_MESSAGE },
   });
   return refund;
 }

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { listWeekDays, selectEntriesDuringDays, sumCreditsByDay } from "../ledger/listDailyEarnings.js";
+import { listWeekDays, selectEntriesDuringDays, sumCreditsByDay } from "../ledger/dailyTotals.js";
 
 const BEST_SELLER_COUNT = 10;
 

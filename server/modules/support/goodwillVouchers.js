@@ -1,5 +1,6 @@
 import { formatNaira, MAX_GOODWILL_VOUCHER_KOBO, VOUCHER_LIFETIME_DAYS } from "@kawo/domain";
 import { sql } from "kysely";
+import { publishAccountChange } from "../accounts/publishAccountChange.js";
 import { issueVoucher } from "../loyalty/vouchers.js";
 
 export const VOUCHER_AUDIT_ACTION = "issued_voucher";
@@ -17,7 +18,7 @@ export async function getVoucherLimitKobo({ database }, { orderId, ticketId }) {
 
 export async function issueGoodwillVoucher(transaction, { userId, amountKobo }) {
   await issueVoucher(transaction, { userId, type: "fixed", value: amountKobo });
-  transaction.realtime.emitToUsers([userId], "account:updated", {});
+  publishAccountChange(transaction, [userId]);
 }
 
 export function describeGoodwillVoucher(amountKobo) {

@@ -22,16 +22,14 @@ export async function addMessage(transaction, ticket, message) {
     })
     .where("id", "=", ticket.id)
     .execute();
-  const { id } = await database
+  await database
     .insertInto("messages")
     .values({ ...message, ticketId: ticket.id, createdAt: now })
-    .returning("id")
-    .executeTakeFirstOrThrow();
+    .execute();
 
-  await publishTicketChange(transaction, ticket, id);
+  await publishTicketChange(transaction, ticket);
   if (!isFromUser) {
     const notification = { role: ticket.role, ticketId: ticket.id, title: "Kawo support", body: message.body };
     notifyUsers(transaction, [ticket.userId], notification);
   }
-  return id;
 }

@@ -4,8 +4,7 @@ import { lockUser } from "../accounts/userQueries.js";
 import { createActor } from "../orders/actors.js";
 import { lockOrder } from "../orders/orderRows.js";
 import { addMessage } from "./addMessage.js";
-import { getQueueRank } from "./queueRank.js";
-import { findUnresolvedTicket } from "./ticketRows.js";
+import { createTicketColumns, findUnresolvedTicket } from "./ticketRows.js";
 
 const MAX_OPEN_QUESTION_COUNT = 3;
 
@@ -24,20 +23,10 @@ async function checkOpenQuestionLimit(transaction, userId) {
 
 async function insertTicket(transaction, { userId, role, order }) {
   if (!order) await checkOpenQuestionLimit(transaction, userId);
-  const now = transaction.clock.now();
+  const subject = order ? "Help with an order" : "General question";
   return transaction.database
     .insertInto("tickets")
-    .values({
-      userId,
-      role,
-      orderId: order?.id,
-      subject: order ? "Help with an order" : "General question",
-      queueRank: getQueueRank(order),
-      status: "open",
-      statusChangedAt: now,
-      lastMessageAt: now,
-      createdAt: now,
-    })
+    .values({ ...createTicketColumns(order, transaction.clock.now()), userId, role, subject })
     .returningAll()
     .executeTakeFirstOrThrow();
 }

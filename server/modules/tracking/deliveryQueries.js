@@ -20,13 +20,12 @@ export function getDisplayedPolyline({ recordedAt, riderRoute, deliveryRoute }) 
 
 /** Converts a delivery to what the customer and the rider receive, apart from the route. */
 export function toTrackingUpdate(delivery) {
-  const { orderId, revision, etaAt, etaQuality, riderArrivalAt, travelledMeters, lat, lng, heading } = delivery;
+  const { orderId, revision, etaAt, etaQuality, travelledMeters, lat, lng, heading } = delivery;
   return {
     orderId,
     revision,
     etaAt,
     etaQuality,
-    riderArrivalAt,
     travelledMeters,
     riderLocation: delivery.recordedAt && { lat, lng, heading },
     locationUpdatedAt: delivery.receivedAt,

@@ -1,5 +1,6 @@
 import { LRUCache } from "lru-cache";
-import { estimateStraightRoute, getTrafficFactor } from "./planRoute.js";
+import { getTrafficFactor } from "./getTrafficFactor.js";
+import { estimateStraightRoute } from "./planRoute.js";
 
 const MAX_CACHED_PAIR_COUNT = 100_000;
 

@@ -1,13 +1,8 @@
-import { calculateDistanceMeters, encodePolyline, getLagosWeekTime } from "@kawo/domain";
+import { calculateDistanceMeters, encodePolyline } from "@kawo/domain";
 
 // For places without road data: roads are about half as long again as the straight line, at 20 km/h.
 const DETOUR_FACTOR = 1.5;
 const ESTIMATED_METERS_PER_SECOND = 20 / 3.6;
-
-const RUSH_HOURS = [
-  { startHour: 7, endHour: 10 },
-  { startHour: 16, endHour: 20 },
-];
 
 export function estimateStraightRoute(origin, destination) {
   const distanceMeters = Math.round(calculateDistanceMeters(origin, destination) * DETOUR_FACTOR);
@@ -23,13 +18,4 @@ export function estimateStraightRoute(origin, destination) {
 export async function planRoute({ router }, origin, destination) {
   const route = await router.getRoute(origin, destination);
   return route ? { ...route, isApproximate: false } : estimateStraightRoute(origin, destination);
-}
-
-/** Returns what a travel time is multiplied by now: the configured factor in weekday rush hours, and otherwise 1. */
-export function getTrafficFactor({ config, clock }) {
-  const { weekday, minuteOfDay } = getLagosWeekTime(clock.now());
-  const isWorkingDay = weekday >= 1 && weekday <= 5;
-  const hour = minuteOfDay / 60;
-  const isRushHour = RUSH_HOURS.some(({ startHour, endHour }) => hour >= startHour && hour < endHour);
-  return isWorkingDay && isRushHour ? config.rushHourFactor : 1;
 }

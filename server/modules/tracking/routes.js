@@ -9,7 +9,6 @@ const trackingSchema = z.object({
   revision: z.int(),
   etaAt: z.date().nullable(),
   etaQuality: z.enum(["road", "approximate", "stale"]).nullable(),
-  riderArrivalAt: z.date().nullable(),
   routePolyline: z.string().nullable(),
   travelledMeters: z.int(),
   riderLocation: coordinatesSchema.extend({ heading: z.number().nullable() }).nullable(),

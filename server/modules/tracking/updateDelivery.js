@@ -2,7 +2,7 @@ import { addSeconds } from "date-fns/addSeconds";
 import { calculateEta } from "./calculateEta.js";
 import { getDisplayedPolyline, toTrackingUpdate } from "./deliveryQueries.js";
 import { followRoute } from "./followRoute.js";
-import { getTrafficFactor } from "./planRoute.js";
+import { getTrafficFactor } from "./getTrafficFactor.js";
 
 // Leaves the periodic task time to refresh every ETA within 30 seconds.
 export const ETA_REFRESH_SECONDS = 25;

@@ -41,7 +41,6 @@ export const vendorSummarySchema = z.object({
 });
 
 export const vendorDetailsSchema = vendorSummarySchema.extend({
-  addressLine: z.string(),
   licenceNumber: z.string().nullable(),
   isOpen: z.boolean(),
   opensAt: z.date().nullable(),

@@ -30,6 +30,7 @@ function listMatchingItems({ database }, vendorIds, query) {
 
 /** Lists the open vendors that deliver to `point` and match `query` by name or by an item, with those items. */
 export async function searchVendors(context, { query, ...listOptions }) {
+  // The SQL depends on the words of `query`, so it is compiled for each request.
   const fetchCandidates = prepareCandidateQuery((eb) =>
     eb.or([
       matchSearchText("vendors.searchText", query),

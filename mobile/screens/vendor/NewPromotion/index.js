@@ -1,6 +1,6 @@
 import { MAX_PROMO_CODE_LENGTH, promotionSchema } from "@kawo/domain";
 import { StyleSheet } from "react-native";
-import { FormField, IntegerField, MoneyField, useSchemaForm } from "../../../components/forms/index.js";
+import { CodeField, IntegerField, MoneyField, useSchemaForm } from "../../../components/forms/index.js";
 import { Header, Screen, ScrollContent } from "../../../components/layout/index.js";
 import { Button, Row, SectionTitle } from "../../../components/ui/index.js";
 import { useDiscardGuard } from "../../../hooks/shared/useDiscardGuard.js";
@@ -41,13 +41,11 @@ export function NewPromotionScreen() {
       <ScrollContent>
         <DiscountFields form={form} />
         <MoneyField control={control} name="minSubtotalKobo" label="Minimum order (optional)" placeholder="None" />
-        <FormField
+        <CodeField
           control={control}
           name="code"
           label="Code (optional)"
           hint="Without a code, customers get the discount automatically."
-          autoCapitalize="characters"
-          autoCorrect={false}
           maxLength={MAX_PROMO_CODE_LENGTH}
         />
         <SectionTitle>Dates</SectionTitle>

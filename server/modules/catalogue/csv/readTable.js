@@ -1,7 +1,6 @@
-import { formatCount } from "@kawo/domain";
+import { formatCount, MAX_ITEM_COUNT } from "@kawo/domain";
 import Papa from "papaparse";
 import { RequestError } from "../../../http/errors.js";
-import { MAX_ITEM_COUNT } from "../catalogueLimits.js";
 import { findColumn } from "./columns.js";
 import { unescapeFormula } from "./formulaEscaping.js";
 

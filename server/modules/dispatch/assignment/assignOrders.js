@@ -24,6 +24,7 @@ function evaluatePair({ order, rider, travelMinutes, now }) {
   const busyMinutes = rider.isIdle ? 0 : getMinutesBetween(now, rider.availableAt);
   const remainingPrepMinutes = getMinutesBetween(now, order.readyAt);
   const minutesUntilPickup = Math.max(busyMinutes + travelMinutes + PICKUP_SERVICE_MINUTES, remainingPrepMinutes);
+  // `offlineAt` is known only where riders work shifts, as in the dispatch benchmark.
   if (rider.offlineAt && minutesUntilPickup > getMinutesBetween(now, rider.offlineAt)) return null;
 
   const pickupDelayMinutes = minutesUntilPickup - remainingPrepMinutes;

@@ -1,5 +1,6 @@
 import { createGoodwillVoucherSchema } from "@kawo/domain";
 import { notifyUsers } from "../../../realtime/notifyUsers.js";
+import { publishAccountChange } from "../../accounts/publishAccountChange.js";
 import { checkInputLimits } from "../checkInputLimits.js";
 import { describeGoodwillVoucher, issueGoodwillVoucher } from "../goodwillVouchers.js";
 
@@ -14,8 +15,8 @@ export async function issueOrderVoucher(transaction, { order, amountKobo, reason
 }
 
 export async function restoreCash(transaction, { order }) {
-  const { database, realtime } = transaction;
+  const { database } = transaction;
   await database.updateTable("users").set({ isCashDisabled: false }).where("id", "=", order.customerId).execute();
-  realtime.emitToUsers([order.customerId], "account:updated", {});
+  publishAccountChange(transaction, [order.customerId]);
   notifyCustomer(transaction, order, "You can pay with cash again.");
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { createRefundSchema, formatNaira } from "@kawo/domain";
+import { createRefundSchema, formatNaira, REFUND_ARRIVAL_MESSAGE } from "@kawo/domain";
 import { createNotFoundError, RequestError } from "../../../http/errors.js";
 import { enqueueJob, SUBMIT_REFUND_QUEUE } from "../../../jobs/createJobQueue.js";
 import { publishOrderChange } from "../../orders/publishOrderChange.js";
@@ -32,7 +32,7 @@ export async function retryRefund(transaction, { order, refund }) {
     .where("id", "=", refund.id)
     .execute();
   await enqueueJob(transaction, SUBMIT_REFUND_QUEUE, { refundId: refund.id });
-  await announceResentRefund(transaction, { order, refund }, "It reaches your bank in 3 to 10 working days.");
+  await announceResentRefund(transaction, { order, refund }, REFUND_ARRIVAL_MESSAGE);
 }
 
 export async function recordRefundTransfer(transaction, { order, refund, bankReference }) {

@@ -55,7 +55,6 @@ export const supportOrderSchema = sharedOrderSchema.extend({
   addressSnapshot: addressSnapshotSchema.nullable(),
   deliveryNote: z.string(),
   etaAt: z.date().nullable(),
-  isCodeLocked: z.boolean(),
   hasConflictOfInterest: z.boolean(),
   paidKobo: z.int(),
   riderPayKobo: z.int().nullable(),

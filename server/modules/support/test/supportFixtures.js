@@ -1,6 +1,6 @@
-import { sql } from "kysely";
 import { createSupportAgent } from "../../../test/accountFixtures.js";
 import { createOrderFixture } from "../../../test/orderFixtures.js";
+import { createGrantChanges } from "../../accounts/changeRoles.js";
 
 /** Returns an order fixture with an `agent`. By default the order was paid online and is delivered. */
 export async function createSupportFixture(server, options) {
@@ -24,9 +24,5 @@ export async function createTicket(user, fields) {
 }
 
 export async function grantSupportRole({ database }, user) {
-  await database
-    .updateTable("users")
-    .set({ roles: sql`array_append(roles, 'support')` })
-    .where("id", "=", user.id)
-    .execute();
+  await database.updateTable("users").set(createGrantChanges("support")).where("id", "=", user.id).execute();
 }

@@ -1,4 +1,4 @@
-import { formatNaira } from "@kawo/domain";
+import { formatNaira, REFUND_ARRIVAL_MESSAGE } from "@kawo/domain";
 import { Banner } from "../../../../components/ui/index.js";
 
 const CAUSE_MESSAGES = {
@@ -16,8 +16,6 @@ export function RefundBanner({ refund }) {
   const problem = PROBLEM_MESSAGES[refund.status];
   if (problem) return <Banner tone="danger" title={`Your ${amount} refund is delayed`} message={problem} />;
 
-  const message = [CAUSE_MESSAGES[refund.cause], "It reaches your bank in 3 to 10 working days."]
-    .filter(Boolean)
-    .join(" ");
+  const message = [CAUSE_MESSAGES[refund.cause], REFUND_ARRIVAL_MESSAGE].filter(Boolean).join(" ");
   return <Banner tone="info" icon="cash-refund" title={`Refunded ${amount}`} message={message} />;
 }

@@ -1,6 +1,6 @@
 import { formatNaira, refundRetrySchema, refundTransferSchema } from "@kawo/domain";
 import { useState } from "react";
-import { FormField, useSchemaForm } from "../../../../components/forms/index.js";
+import { CodeField, useSchemaForm } from "../../../../components/forms/index.js";
 import { MoneySheet } from "../../../../components/support/MoneySheet.js";
 import { ChoiceRow, Column } from "../../../../components/ui/index.js";
 import { useOrderAction } from "../../../../hooks/support/useSupportActions.js";
@@ -46,15 +46,7 @@ export function FailedRefundSheet({ order, refund, onClose }) {
           />
         ))}
       </Column>
-      {method === TRANSFER && (
-        <FormField
-          control={form.control}
-          name="bankReference"
-          label="Bank reference"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      )}
+      {method === TRANSFER && <CodeField control={form.control} name="bankReference" label="Bank reference" />}
     </MoneySheet>
   );
 }

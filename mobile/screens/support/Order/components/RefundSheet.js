@@ -1,6 +1,6 @@
 import { createRefundSchema, formatNaira } from "@kawo/domain";
 import { useController } from "react-hook-form";
-import { FieldError, FormField, useSchemaForm } from "../../../../components/forms/index.js";
+import { CodeField, FieldError, useSchemaForm } from "../../../../components/forms/index.js";
 import { MoneySheet } from "../../../../components/support/MoneySheet.js";
 import { Banner, ChoiceRow, Column, Text } from "../../../../components/ui/index.js";
 import { useOrderAction } from "../../../../hooks/support/useSupportActions.js";
@@ -29,13 +29,11 @@ export function RefundSheet({ order, onClose }) {
       <RefundAmountField control={form.control} label="Amount" limitKobo={order.refundLimitKobo} />
       <BearerField control={form.control} order={order} />
       {order.paymentMethod === "cash" && (
-        <FormField
+        <CodeField
           control={form.control}
           name="bankReference"
           label="Bank reference"
           hint="The order was paid in cash. Transfer the refund first, then record it here."
-          autoCapitalize="characters"
-          autoCorrect={false}
         />
       )}
     </MoneySheet>

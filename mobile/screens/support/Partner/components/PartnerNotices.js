@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { PARTNER_STATUS_BADGES } from "../../../../components/partners/partnerText.js";
+import { ConflictBanner } from "../../../../components/support/ConflictBanner.js";
 import { Banner } from "../../../../components/ui/index.js";
 import { formatDayInSentence, joinDetails } from "../../../../utils/format.js";
 
@@ -9,9 +10,7 @@ export function PartnerNotices({ partner }) {
   const { status, statusReason, user } = partner;
   return (
     <>
-      {partner.isOwn && (
-        <Banner tone="info" title="This is your own account or shop" message="Another agent has to act on it." />
-      )}
+      {partner.hasConflictOfInterest && <ConflictBanner />}
       {statusReason && <Banner tone="danger" title={PARTNER_STATUS_BADGES[status].label} message={statusReason} />}
       {user.deletionRequestedAt && (
         <Banner

@@ -1,9 +1,7 @@
 import { formatNaira, partnerTransferSchema } from "@kawo/domain";
-import { MoneyField, useSchemaForm } from "../../../../components/forms/index.js";
-import { Sheet } from "../../../../components/layout/index.js";
-import { CodeField } from "../../../../components/partners/applicationFields.js";
-import { Banner, Button, Text } from "../../../../components/ui/index.js";
-import { useDialog } from "../../../../context/DialogContext.js";
+import { CodeField, MoneyField, useSchemaForm } from "../../../../components/forms/index.js";
+import { MoneySheet } from "../../../../components/support/MoneySheet.js";
+import { Banner, Text } from "../../../../components/ui/index.js";
 import { usePartnerAction } from "../../../../hooks/support/usePartners.js";
 import { formatBankAccount } from "./PartnerDetails.js";
 
@@ -41,33 +39,24 @@ export function RemittanceSheet({ partner, onClose }) {
 }
 
 function TransferSheet({ title, defaultAmountKobo, mutation, onClose, children }) {
-  const dialog = useDialog();
-  const { control, handleSubmit, formState } = useSchemaForm(partnerTransferSchema, {
-    amountKobo: defaultAmountKobo,
-    bankReference: "",
-  });
-
-  const submitTransfer = handleSubmit(async (transfer) => {
-    const isConfirmed = await dialog.confirm({
-      title: `Record ${formatNaira(transfer.amountKobo)}?`,
-      message: `${title}, reference ${transfer.bankReference}. This can't be undone.`,
-      confirmLabel: "Record",
-    });
-    if (isConfirmed) mutation.mutate(transfer, { onSuccess: onClose });
-  });
-
+  const form = useSchemaForm(partnerTransferSchema, { amountKobo: defaultAmountKobo, bankReference: "" });
   return (
-    <Sheet
+    <MoneySheet
       title={title}
-      isDirty={formState.isDirty}
+      submitLabel="Record transfer"
+      form={form}
+      mutation={mutation}
+      createConfirmation={({ amountKobo, bankReference }) => ({
+        title: `Record ${formatNaira(amountKobo)}?`,
+        message: `${title}, reference ${bankReference}. This can't be undone.`,
+        confirmLabel: "Record",
+      })}
+      needsReason={false}
       onClose={onClose}
-      footer={
-        <Button label="Record transfer" requiresNetwork isPending={mutation.isPending} onPress={submitTransfer} />
-      }
     >
       {children}
-      <MoneyField control={control} name="amountKobo" label="Amount" />
-      <CodeField control={control} name="bankReference" label="Bank reference" />
-    </Sheet>
+      <MoneyField control={form.control} name="amountKobo" label="Amount" />
+      <CodeField control={form.control} name="bankReference" label="Bank reference" />
+    </MoneySheet>
   );
 }

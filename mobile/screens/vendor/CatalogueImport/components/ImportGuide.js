@@ -1,3 +1,4 @@
+import { formatCount, MAX_ITEM_COUNT } from "@kawo/domain";
 import { ScrollContent } from "../../../../components/layout/index.js";
 import { CardList, ListRow, SectionTitle } from "../../../../components/ui/index.js";
 import { useExportCatalogue, useExportTemplate } from "../../../../hooks/vendor/useCatalogueExport.js";
@@ -33,7 +34,7 @@ export function ImportGuide() {
           icon="content-save-outline"
           tone="control"
           title="Save it as CSV UTF-8"
-          subtitle="Up to 20,000 rows and 5 MB."
+          subtitle={`Up to ${formatCount(MAX_ITEM_COUNT)} rows and 5 MB.`}
         />
         <ListRow
           icon="eye-outline"
