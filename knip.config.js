@@ -1,6 +1,8 @@
 export default {
   // Installed by the workspaces that the root scripts run them for.
   ignoreBinaries: ["expo", "jest", "playwright"],
+  // Only tests import it from server/ and mobile/. Declaring it there would add Expo to a production install.
+  ignoreDependencies: ["@kawo/dev"],
   workspaces: {
     ".": {},
     domain: { includeEntryExports: true, entry: ["*.test.js"] },

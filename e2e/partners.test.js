@@ -84,3 +84,15 @@ test("a remittance clears the cash that a rider holds", async ({ server, openApp
   await recordTransfer(agentPage, "nip-0002");
   await expect(getLabelled(agentPage, "Cash held ₦0.00")).toBeVisible();
 });
+
+test("support changes a vendor's bank account", async ({ server, openApp }) => {
+  await createVendor(server);
+  const agentPage = await openApp(await createSupportAgent(server));
+  await openPartner(agentPage, { list: "Vendors", name: "Iya Bisi Kitchen" });
+  await tapButton(agentPage, "Change bank account");
+  await getField(agentPage, "Account number").fill("009 988 7766");
+  await getField(agentPage, "Reason").fill("The owner asked by phone");
+  await tapButton(agentPage, "Save account");
+  await answerDialog(agentPage, "Confirm");
+  await expect(getText(agentPage, /^Zenith Bank · 0099887766/)).toBeVisible();
+});

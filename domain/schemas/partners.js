@@ -6,6 +6,7 @@ import {
   createRequiredTextSchema,
   phoneNumberSchema,
   pointSchema,
+  reasonSchema,
 } from "./fields.js";
 
 export const DELETION_WITHDRAWAL_DAYS = 14;
@@ -30,6 +31,8 @@ const bankAccountSchema = z.object({
   accountNumber: createCodeSchema({ pattern: /^\d{10}$/, message: "Enter the 10-digit account number." }),
   accountName: createRequiredTextSchema(100, "Enter the name on the account."),
 });
+
+export const bankAccountChangeSchema = reasonSchema.extend({ bankAccount: bankAccountSchema });
 
 export const vendorApplicationSchema = pointSchema
   .extend({

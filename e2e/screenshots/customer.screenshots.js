@@ -28,6 +28,7 @@ test("new account", async ({ openApp }) => {
   await getText(page, "Surulere").first().click();
   await saveScreenshot(page, "customer-address-pin");
   await tapButton(page, "Confirm this spot");
+  await getField(page, "House number and street").fill("22 Adeniran Ogunsanya Street, Surulere");
   await page.getByRole("radio", { name: "Home" }).click();
   await saveScreenshot(page, "customer-address-details");
   await tapButton(page, "Save address");

@@ -12,9 +12,21 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
-const DRAWING_DELAY_MS = 600;
+const DRAWING_DELAY_MS = 400;
+const LARGE_TEXT_FACTOR = 1.3;
 
-/** Saves the page at each size, once its spinners and toasts have gone. */
+/** Runs in the page. Stands in for a phone's font-size setting, which a browser does not have. */
+function scaleText(factor) {
+  const elements = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input, textarea")];
+  const textElements = elements.filter((element) => element.ariaHidden !== "true");
+  const sizes = textElements.map((element) => {
+    const { fontSize, lineHeight } = window.getComputedStyle(element);
+    return { fontSize: `${parseFloat(fontSize) * factor}px`, lineHeight: `${parseFloat(lineHeight) * factor}px` };
+  });
+  textElements.forEach((element, index) => Object.assign(element.style, sizes[index]));
+}
+
+/** Saves the page at each size and with text at 130%, once its spinners and toasts have gone. */
 export async function saveScreenshot(page, name) {
   await expect(page.getByRole("progressbar").or(page.getByRole("status"))).toHaveCount(0);
   for (const viewport of VIEWPORTS) {
@@ -22,6 +34,9 @@ export async function saveScreenshot(page, name) {
     await page.waitForTimeout(DRAWING_DELAY_MS);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${viewport.width}x${viewport.height}`, `${name}.png`) });
   }
+  await page.evaluate(scaleText, LARGE_TEXT_FACTOR);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, "large-text", `${name}.png`) });
+  await page.evaluate(scaleText, 1 / LARGE_TEXT_FACTOR);
 }
 
 async function signInAccount(server, account) {

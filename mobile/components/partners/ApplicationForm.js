@@ -1,7 +1,7 @@
 import { useSubmitApplication } from "../../hooks/shared/useApplications.js";
-import { FormField } from "../forms/index.js";
 import { Header, Screen, ScrollContent } from "../layout/index.js";
 import { Banner, Button, SectionTitle } from "../ui/index.js";
+import { BankAccountFields } from "./BankAccountFields.js";
 import { APPLICATION_TITLES } from "./partnerText.js";
 
 export const EMPTY_BANK_ACCOUNT = { bankName: "", accountNumber: "", accountName: "" };
@@ -25,15 +25,7 @@ export function ApplicationForm({ type, form, rejectionReason, onInvalid, childr
         )}
         {children}
         <SectionTitle>Where we pay you</SectionTitle>
-        <FormField control={control} name="bankAccount.bankName" label="Bank" autoCapitalize="words" />
-        <FormField
-          control={control}
-          name="bankAccount.accountNumber"
-          label="Account number"
-          placeholder="10 digits"
-          inputMode="numeric"
-        />
-        <FormField control={control} name="bankAccount.accountName" label="Account name" autoCapitalize="words" />
+        <BankAccountFields control={control} />
       </ScrollContent>
     </Screen>
   );

@@ -8,6 +8,7 @@ const SUCCESS_MESSAGES = {
   reject: "Application rejected",
   suspend: "Partner suspended",
   reinstate: "Partner reinstated",
+  "bank-account": "Bank account changed",
   payouts: "Payout recorded",
   remittances: "Remittance recorded",
 };

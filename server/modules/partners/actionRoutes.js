@@ -1,16 +1,18 @@
-import { partnerTransferSchema, reasonSchema } from "@kawo/domain";
+import { bankAccountChangeSchema, partnerTransferSchema, reasonSchema } from "@kawo/domain";
 import { runInTransaction } from "../../database/runInTransaction.js";
 import { createIdempotentRoute } from "../../http/createIdempotentRoute.js";
 import { idempotencyHeadersSchema, idParamsSchema, noContentResponse } from "../../http/schemas.js";
+import { changeBankAccount } from "./changeBankAccount.js";
 import { recordPayout, recordRemittance } from "./recordTransfer.js";
 import { approveApplication, rejectApplication } from "./reviewApplication.js";
 import { reinstatePartner, suspendPartner } from "./suspendPartner.js";
 
-const STATUS_ROUTES = [
+const CHANGE_ROUTES = [
   { path: "approve", run: approveApplication, summary: "Approve an application" },
   { path: "reject", run: rejectApplication, summary: "Reject an application", body: reasonSchema },
   { path: "suspend", run: suspendPartner, summary: "Suspend a vendor or rider", body: reasonSchema },
   { path: "reinstate", run: reinstatePartner, summary: "Lift a suspension", body: reasonSchema },
+  { path: "bank-account", run: changeBankAccount, summary: "Change the bank account", body: bankAccountChangeSchema },
 ];
 
 const TRANSFER_ROUTES = [
@@ -21,7 +23,7 @@ const TRANSFER_ROUTES = [
 const readActionInput = ({ user, params, body }) => ({ ...body, partnerId: params.id, agent: user });
 
 export function registerActionRoutes(app, context) {
-  for (const { path, run, ...schema } of STATUS_ROUTES) {
+  for (const { path, run, ...schema } of CHANGE_ROUTES) {
     app.post(`/support/partners/:id/${path}`, {
       config: { access: "support" },
       schema: { ...schema, params: idParamsSchema, response: noContentResponse },

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { getUser } from "../accounts/userQueries.js";
+import { canChangeBankAccount } from "./changeBankAccount.js";
 import { getPartnerBalance } from "./getPartnerBalance.js";
 import { getPartner, isOwnPartner } from "./partnerRows.js";
 import { listPartnerTransitions } from "./transitionPartner.js";
@@ -26,6 +27,7 @@ function listSimilarVendors({ database }, vendor) {
 
 function listAllowedActions(partner, { payableKobo, cashHeldKobo }) {
   const actions = listPartnerTransitions(partner.status);
+  if (canChangeBankAccount(partner)) actions.push("changeBankAccount");
   if (payableKobo > 0) actions.push("recordPayout");
   if (cashHeldKobo > 0) actions.push("recordRemittance");
   return actions;

@@ -1,5 +1,6 @@
 import { ReasonSheet } from "../../../../components/forms/index.js";
 import { usePartnerAction } from "../../../../hooks/support/usePartners.js";
+import { BankAccountSheet } from "./BankAccountSheet.js";
 import { PayoutSheet, RemittanceSheet } from "./TransferSheet.js";
 
 const REASON_SHEET_PROPS = {
@@ -27,6 +28,7 @@ const REASON_SHEET_PROPS = {
 
 /** The sheet that collects the input of `action`, one of the partner's `allowedActions`. */
 export function ActionSheet({ action, ...props }) {
+  if (action === "changeBankAccount") return <BankAccountSheet {...props} />;
   if (action === "recordPayout") return <PayoutSheet {...props} />;
   if (action === "recordRemittance") return <RemittanceSheet {...props} />;
   return <StatusSheet action={action} {...props} />;

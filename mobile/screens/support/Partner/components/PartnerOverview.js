@@ -5,6 +5,7 @@ import { PartnerDetails } from "./PartnerDetails.js";
 import { PartnerNotices } from "./PartnerNotices.js";
 
 const ACTION_ROWS = [
+  { action: "changeBankAccount", title: "Change bank account", icon: "bank-outline", tone: "control" },
   { action: "suspend", title: "Suspend", icon: "pause-circle-outline", tone: "danger" },
   { action: "reinstate", title: "Reinstate", icon: "play-circle-outline", tone: "success" },
 ];
