@@ -1,4 +1,5 @@
 import { expect } from "vitest";
+import { createCustomer } from "../../test/accountFixtures.js";
 import { createTestClient } from "../../test/createTestClient.js";
 import { advanceOrder, createOrderFixture, getOrder } from "../../test/orderFixtures.js";
 import { createServerTest } from "../../test/serverTest.js";
@@ -71,6 +72,12 @@ test("the customer never receives the rider's number", async ({ server }) => {
   const tracking = await fixture.customer.get(`/orders/${fixture.order.id}/tracking`);
   const responses = [fixture.response.body, await getOrder(fixture), tracking];
   expect(JSON.stringify(responses)).not.toContain(fixture.rider.phone.slice(4));
+});
+
+test("a customer who is also an agent does not see the rider's number on their own order", async ({ server }) => {
+  const customer = await createCustomer(server, { roles: ["customer", "support"] });
+  const { order } = await createCallFixture(server, { customer });
+  expect(await customer.get(`/support/orders/${order.id}`)).toMatchObject({ rider: { phone: null } });
 });
 
 test("the rider never receives the customer's number", async ({ server }) => {

@@ -53,6 +53,11 @@ async function getOrderHistory({ database }, orderId) {
   };
 }
 
+/** An agent who is a party to the order gets no more of the other parties' numbers than any customer or rider. */
+function hidePhoneNumbers({ customer, rider }) {
+  return { customer: { ...customer, phone: null }, rider: rider && { ...rider, phone: null } };
+}
+
 /** Returns an order with its parties, its history, the limits on what support can pay out, and `actor`'s actions. */
 export async function getSupportOrder(context, { orderId, actor }) {
   const row = await getOrder(context, { orderId, actor });
@@ -67,6 +72,7 @@ export async function getSupportOrder(context, { orderId, actor }) {
   };
   return {
     ...order,
+    ...(order.hasConflictOfInterest && hidePhoneNumbers(order)),
     allowedActions: listSupportActions(order),
     refunds: order.refunds.map((refund) => ({ ...refund, allowedActions: listRefundActions(order, refund) })),
   };
