@@ -13,6 +13,7 @@ async function authenticateSocket(context, socket, next) {
     const user = typeof token === "string" && (await findSessionUser(context, token));
     if (!user) return next(new Error("unauthorized"));
     socket.data = { userId: user.id, sessionId: user.sessionId, isRider: user.roles.includes("rider") };
+    if (socket.data.isRider) await markRiderConnected(context, user.id);
     next();
   } catch (error) {
     context.logger.error({ err: error }, "Socket authentication failed");
@@ -56,7 +57,6 @@ export function registerSocketHandlers(io, context) {
     const { userId, sessionId, isRider } = socket.data;
     const isWithinRateLimit = createRateLimiter(context.clock);
     socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
-    if (isRider) trackHandler(markRiderConnected(context, userId));
 
     socket.on("location", (payload, callback) => {
       const acknowledge = typeof callback === "function" ? callback : () => {};

@@ -11,6 +11,9 @@ import { PERIODIC_TASKS } from "../jobs/periodicTasks.js";
 import { runQueuedJobs } from "../jobs/runQueuedJobs.js";
 import { createTestClock } from "./createTestClock.js";
 
+// deadlock_detected and foreign_key_violation.
+const CONFLICT_ERROR_CODES = ["40P01", "23503"];
+
 /** Creates an empty, migrated database and returns its name. */
 export async function copyTemplateDatabase() {
   const databaseName = `${process.env.TEMPLATE_DATABASE_NAME}_${randomUUID().slice(0, 8)}`;
@@ -18,12 +21,21 @@ export async function copyTemplateDatabase() {
   return databaseName;
 }
 
-async function truncateTables(database) {
+/** One DELETE statement, whose foreign keys are checked at its end, is many times quicker than TRUNCATE. */
+async function emptyTables(database) {
   const { rows } = await sql`
     select tablename from pg_tables
-    where schemaname = 'public' and tablename <> 'migrations' and tablename not like 'place%'`.execute(database);
-  const tables = rows.map((row) => sql.table(row.tablename));
-  await sql`truncate pgboss.job, ${sql.join(tables)}`.execute(database);
+    where schemaname = 'public' and tablename !~ '^(migrations|ledger_entries|place)'`.execute(database);
+  const deletions = rows.map(
+    ({ tablename }) => sql`${sql.id(`deleted_${tablename}`)} as (delete from ${sql.table(tablename)})`,
+  );
+  try {
+    await sql`truncate ledger_entries; with ${sql.join(deletions)} delete from pgboss.job`.execute(database);
+  } catch (error) {
+    // A request from a page that has just closed may still have been running.
+    if (!CONFLICT_ERROR_CODES.includes(error.code)) throw error;
+    await emptyTables(database);
+  }
 }
 
 /**
@@ -80,7 +92,7 @@ export async function createTestServer({ environment, isRealTime = false, regist
     fakePaystack.reset();
     clock.reset();
     server.context.travelCache.clear();
-    await truncateTables(database);
+    await emptyTables(database);
   };
 
   server.close = async () => {
