@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { getUser } from "../accounts/userQueries.js";
 import { canChangeBankAccount } from "./changeBankAccount.js";
 import { getPartnerBalance } from "./getPartnerBalance.js";
+import { getPayoutLimitKobo } from "./getPayoutLimit.js";
 import { getPartner, isOwnPartner } from "./partnerRows.js";
 import { listPartnerTransitions } from "./transitionPartner.js";
 
@@ -25,10 +26,10 @@ function listSimilarVendors({ database }, vendor) {
     .execute();
 }
 
-function listAllowedActions(partner, { payableKobo, cashHeldKobo }) {
+async function listAllowedActions(context, partner, { payableKobo, cashHeldKobo }) {
   const actions = listPartnerTransitions(partner.status);
   if (canChangeBankAccount(partner)) actions.push("changeBankAccount");
-  if (payableKobo > 0) actions.push("recordPayout");
+  if ((await getPayoutLimitKobo(context, partner, payableKobo)) > 0) actions.push("recordPayout");
   if (cashHeldKobo > 0) actions.push("recordRemittance");
   return actions;
 }
@@ -42,6 +43,6 @@ export async function getPartnerDetails(context, { partnerId, agent }) {
     isVendorApplication ? listSimilarVendors(context, partner) : [],
   ]);
   const hasConflictOfInterest = isOwnPartner(agent, partner);
-  const allowedActions = hasConflictOfInterest ? [] : listAllowedActions(partner, balance);
+  const allowedActions = hasConflictOfInterest ? [] : await listAllowedActions(context, partner, balance);
   return { ...partner, ...balance, user, similarVendors, hasConflictOfInterest, allowedActions };
 }

@@ -6,12 +6,12 @@ import { addAuditEntry } from "../audit/auditEntries.js";
 import { checkBankReferenceUnused } from "../ledger/checkBankReferenceUnused.js";
 import { postEntries } from "../ledger/postEntries.js";
 import { getPartnerBalance } from "./getPartnerBalance.js";
+import { getPayoutLimitKobo } from "./getPayoutLimit.js";
 import { lockPartner } from "./partnerRows.js";
 
-function checkAmount(amountKobo, maxKobo, limitName) {
-  if (amountKobo <= maxKobo) return;
-  const message = `That is more than the ${formatNaira(Math.max(maxKobo, 0))} ${limitName}.`;
-  throw new RequestError(409, "amount_too_large", message);
+function createAmountError(balanceKobo, balanceName) {
+  const message = `That is more than the ${formatNaira(Math.max(balanceKobo, 0))} ${balanceName}.`;
+  return new RequestError(409, "amount_too_large", message);
 }
 
 async function postTransfer(transaction, { partner, agent, amountKobo, bankReference, kind, entries, title }) {
@@ -29,12 +29,15 @@ export async function recordPayout(transaction, transfer) {
   const { partnerId, amountKobo, bankReference } = transfer;
   const partner = await lockPartner(transaction, transfer);
   await checkBankReferenceUnused(transaction, bankReference);
-  const { payableKobo, cashHeldKobo } = await getPartnerBalance(transaction, partner);
-  checkAmount(amountKobo, payableKobo, "that Kawo owes");
+  const { balanceKobo, cashHeldKobo, payableKobo } = await getPartnerBalance(transaction, partner);
+  const limitKobo = await getPayoutLimitKobo(transaction, partner, payableKobo);
+  if (amountKobo > limitKobo) throw createAmountError(payableKobo, "that Kawo owes");
 
+  const unpaidKobo = Math.max(balanceKobo - amountKobo, 0);
+  const keptKobo = Math.min(cashHeldKobo, unpaidKobo);
   const entries = [
-    { account: `${partner.type}_payable`, partnerId, amountKobo: amountKobo + cashHeldKobo },
-    { account: "rider_cash", partnerId, amountKobo: -cashHeldKobo },
+    { account: `${partner.type}_payable`, partnerId, amountKobo: amountKobo + keptKobo },
+    { account: "rider_cash", partnerId, amountKobo: -keptKobo },
     { account: "bank", amountKobo: -amountKobo },
   ];
   const title = `${formatNaira(amountKobo)} was paid to your bank`;
@@ -47,7 +50,7 @@ export async function recordRemittance(transaction, transfer) {
   const partner = await lockPartner(transaction, transfer);
   await checkBankReferenceUnused(transaction, bankReference);
   const { balanceKobo, cashHeldKobo } = await getPartnerBalance(transaction, partner);
-  checkAmount(amountKobo, cashHeldKobo, "of cash held");
+  if (amountKobo > cashHeldKobo) throw createAmountError(cashHeldKobo, "of cash held");
 
   // A rider who pays in exactly what they owe has kept the rest as their pay.
   const keptKobo = cashHeldKobo - amountKobo === balanceKobo ? balanceKobo : 0;

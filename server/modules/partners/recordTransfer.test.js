@@ -3,7 +3,7 @@ import { createSupportAgent } from "../../test/accountFixtures.js";
 import { listStatusCodes } from "../../test/listStatusCodes.js";
 import { getLedgerBalances } from "../../test/orderFixtures.js";
 import { test as serverTest } from "../../test/serverTest.js";
-import { createRiderWithBalance, createVendorWithBalance } from "./test/balanceFixtures.js";
+import { addCashHeld, createRiderWithBalance, createVendorWithBalance } from "./test/balanceFixtures.js";
 
 const RIDER_BALANCE = { balanceKobo: 8_000_00, cashHeldKobo: 5_000_00 };
 
@@ -59,6 +59,31 @@ test("a rider's payout is limited to their earnings less the cash held", async (
 test("a rider's net payout clears both their earnings and the cash held", async ({ agent, rider }) => {
   await sendTransfer(agent, rider, { amountKobo: 3_000_00 });
   expect(await rider.get("/rider/earnings")).toMatchObject({ balanceKobo: 0, cashHeldKobo: 0 });
+});
+
+test("a payout sent before a new cash job leaves that job's cash held", async ({ server, agent, rider }) => {
+  await addCashHeld(server, rider, 4_000_00);
+  await sendTransfer(agent, rider, { amountKobo: 3_000_00 });
+  expect(await rider.get("/rider/earnings")).toMatchObject({ balanceKobo: 0, cashHeldKobo: 4_000_00 });
+});
+
+test("recordPayout stays allowed after a cash job makes the net amount negative", async ({ server, agent, rider }) => {
+  await addCashHeld(server, rider, 4_000_00);
+  expect((await agent.get(`/support/partners/${rider.id}`)).allowedActions).toContain("recordPayout");
+});
+
+test("an earlier net amount is not paid a second time", async ({ server, agent, rider }) => {
+  await addCashHeld(server, rider, 4_000_00);
+  await sendTransfer(agent, rider, { amountKobo: 3_000_00 });
+  const response = await sendTransfer(agent, rider, { amountKobo: 1, bankReference: "NIP-0002" });
+  expect(response.body.code).toBe("amount_too_large");
+});
+
+test("a net amount from 24 hours ago is refused", async ({ server, agent, rider }) => {
+  await addCashHeld(server, rider, 1_000_00);
+  await server.advanceClock({ hours: 24 });
+  const response = await sendTransfer(agent, rider, { amountKobo: 3_000_00 });
+  expect(response.body.message).toBe("That is more than the ₦2,000.00 that Kawo owes.");
 });
 
 test("a remittance lowers the cash held and leaves the earnings", async ({ agent, rider }) => {

@@ -49,8 +49,14 @@ function renderFooter(partner, onAction) {
   if (partner.allowedActions.includes("approve")) {
     return <ReviewButtons partner={partner} onReject={() => onAction("reject")} />;
   }
-  if (partner.allowedActions.includes("recordPayout")) {
-    return <Button label="Record a payout" requiresNetwork onPress={() => onAction("recordPayout")} />;
-  }
-  return null;
+  if (!partner.allowedActions.includes("recordPayout")) return null;
+  const isOwed = partner.payableKobo > 0;
+  return (
+    <Button
+      variant={isOwed ? "primary" : "secondary"}
+      label={isOwed ? "Record a payout" : "Record an earlier payout"}
+      requiresNetwork
+      onPress={() => onAction("recordPayout")}
+    />
+  );
 }

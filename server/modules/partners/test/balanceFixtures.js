@@ -12,9 +12,13 @@ export async function createVendorWithBalance(server, { balanceKobo, ...columns 
   return vendor;
 }
 
+export function addCashHeld(server, rider, amountKobo) {
+  return postBalance(server, { account: "rider_cash", partnerId: rider.id, amountKobo });
+}
+
 export async function createRiderWithBalance(server, { balanceKobo, cashHeldKobo, ...columns }) {
   const rider = await createRider(server, columns);
+  await addCashHeld(server, rider, cashHeldKobo);
   await postBalance(server, { account: "rider_payable", partnerId: rider.id, amountKobo: -balanceKobo });
-  await postBalance(server, { account: "rider_cash", partnerId: rider.id, amountKobo: cashHeldKobo });
   return rider;
 }

@@ -6,21 +6,33 @@ import { usePartnerAction } from "../../../../hooks/support/usePartners.js";
 import { formatBankAccount } from "./PartnerDetails.js";
 
 export function PayoutSheet({ partner, onClose }) {
-  const { bankAccount, cashHeldKobo, payableKobo } = partner;
   const recordPayout = usePartnerAction(partner.id, "payouts");
+  const isOwed = partner.payableKobo > 0;
   return (
     <TransferSheet
       title={`Payout to ${partner.name}`}
-      defaultAmountKobo={payableKobo}
+      defaultAmountKobo={isOwed ? partner.payableKobo : null}
       mutation={recordPayout}
       onClose={onClose}
     >
+      {isOwed ? (
+        <PayoutInstructions partner={partner} />
+      ) : (
+        <Text variant="caption">Kawo owes nothing now. Record only money that you have already sent.</Text>
+      )}
+    </TransferSheet>
+  );
+}
+
+function PayoutInstructions({ partner: { bankAccount, cashHeldKobo } }) {
+  return (
+    <>
       <Text variant="caption">
         Send the money from the bank first, then record it here.
         {cashHeldKobo > 0 && ` The rider keeps the ${formatNaira(cashHeldKobo)} in cash as part of their pay.`}
       </Text>
       {bankAccount && <Banner tone="control" icon="bank-outline" message={formatBankAccount(bankAccount)} />}
-    </TransferSheet>
+    </>
   );
 }
 
