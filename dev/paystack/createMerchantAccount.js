@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import { sumBy } from "@kawo/domain";
 import { ApiError } from "./ApiError.js";
 import { calculateFeesKobo } from "./calculateFeesKobo.js";
-import { createChargeWebhook, createRefundWebhook } from "./payloads.js";
+import { createChargeWebhook, createDisputeWebhook, createRefundWebhook } from "./payloads.js";
 
 const CHECKOUT_OUTCOMES = ["success", "failed", "abandoned"];
 const REFUND_STATUSES = ["pending", "processing", "processed", "failed", "needs-attention"];
@@ -116,6 +116,20 @@ export function createMerchantAccount({ publishWebhook, refundDelayMs }) {
     await publishWebhook(createRefundWebhook(refund, transaction));
   }
 
+  /** Opens the transaction's one dispute or, with a `resolution`, resolves it. An accepted one is paid as a refund. */
+  async function reportDispute(transactionReference, options) {
+    const transaction = getTransaction(transactionReference);
+    const { resolution = null, amount = transaction.amount } = options;
+    transaction.disputeId ??= nextId++;
+    if (resolution?.endsWith("-accepted")) {
+      const reference = `dispute-${transaction.disputeId}`;
+      const createdAt = new Date().toISOString();
+      refunds.set(reference, { id: nextId++, reference, transactionReference, amount, status: "processed", createdAt });
+      updateReversalStatus(transaction);
+    }
+    await publishWebhook(createDisputeWebhook({ id: transaction.disputeId, resolution, amount }, transaction));
+  }
+
   function getBalanceKobo() {
     const charges = listTransactions().filter((transaction) => transaction.paidAt);
     return sumBy(charges, (charge) => charge.amount - charge.fees) - sumRefundedKobo(listRefunds());
@@ -135,6 +149,7 @@ export function createMerchantAccount({ publishWebhook, refundDelayMs }) {
     createRefund,
     listRefunds,
     settleRefund,
+    reportDispute,
     getBalanceKobo,
     reset,
   };

@@ -136,6 +136,21 @@ export function createChargeWebhook(transaction) {
   return { event: "charge.success", data };
 }
 
+export function createDisputeWebhook({ id, resolution, amount }, transaction) {
+  return {
+    event: resolution ? "charge.dispute.resolve" : "charge.dispute.create",
+    data: {
+      id,
+      status: resolution ? "resolved" : "awaiting-merchant-feedback",
+      resolution,
+      refund_amount: amount,
+      currency: transaction.currency,
+      domain: transaction.domain,
+      transaction: serializeTransaction(transaction),
+    },
+  };
+}
+
 /** Like Paystack's, the event identifies the transaction but not the refund, and `amount` is a string. */
 export function createRefundWebhook(refund, transaction) {
   const { first_name, last_name, email } = serializeCustomer(transaction);

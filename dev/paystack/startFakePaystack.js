@@ -45,6 +45,7 @@ export async function startFakePaystack({ host = "127.0.0.1", port = 0, publicHo
     ...webhookControls,
     completeCheckout: account.completeCheckout,
     settleRefund: account.settleRefund,
+    reportDispute: account.reportDispute,
     failRequests: failureInjector.failRequests,
     clearFailures: failureInjector.clearFailures,
     listTransactions: () => structuredClone(account.listTransactions()),

@@ -23,7 +23,9 @@ CREATE TABLE refunds (
   order_id uuid NOT NULL REFERENCES orders,
   -- Null for a cash order.
   payment_attempt_id uuid REFERENCES payment_attempts,
-  cause text NOT NULL CHECK (cause IN ('cancellation', 'line_removal', 'surplus', 'failed_delivery', 'support')),
+  cause text NOT NULL CHECK (
+    cause IN ('cancellation', 'line_removal', 'surplus', 'failed_delivery', 'support', 'chargeback')
+  ),
   amount_kobo bigint NOT NULL CHECK (amount_kobo > 0),
   -- Who pays for a refund after settlement. Null when it comes out of the customer's prepayment.
   bearer text CHECK (bearer IN ('vendor', 'platform')),
@@ -39,3 +41,13 @@ CREATE INDEX ON refunds (order_id);
 CREATE INDEX ON refunds (payment_attempt_id);
 CREATE INDEX ON refunds (verify_at) WHERE verify_at IS NOT NULL;
 CREATE UNIQUE INDEX refunds_one_per_surplus_attempt ON refunds (payment_attempt_id) WHERE cause = 'surplus';
+
+CREATE TABLE disputes (
+  -- Paystack's id.
+  id text PRIMARY KEY,
+  order_id uuid NOT NULL REFERENCES orders,
+  -- 'accepted' is a chargeback: the customer's bank took money back.
+  status text NOT NULL CHECK (status IN ('open', 'declined', 'accepted')),
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON disputes (order_id);

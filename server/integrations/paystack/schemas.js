@@ -43,6 +43,22 @@ export function createChargeSchema(expectedDomain) {
     }));
 }
 
+const DISPUTE_STATUSES = { "merchant-accepted": "accepted", "auto-accepted": "accepted", declined: "declined" };
+
+const disputeSchema = z
+  .object({
+    id: idSchema,
+    resolution: z.string().nullish(),
+    refund_amount: z.int().nullish(),
+    transaction: z.object({ reference: z.string(), amount: z.int() }),
+  })
+  .transform((dispute) => ({
+    id: dispute.id,
+    transactionReference: dispute.transaction.reference,
+    status: DISPUTE_STATUSES[dispute.resolution] ?? "open",
+    amountKobo: dispute.refund_amount ?? dispute.transaction.amount,
+  }));
+
 /** An unknown or malformed event parses as `ignored`, since redelivery would not change it. */
 export function createWebhookSchema(chargeSchema) {
   const chargeEventSchema = z
@@ -52,10 +68,7 @@ export function createWebhookSchema(chargeSchema) {
     .object({ event: z.string().startsWith("refund."), data: z.object({ transaction_reference: z.string() }) })
     .transform(({ data }) => ({ type: "refund", transactionReference: data.transaction_reference }));
   const disputeEventSchema = z
-    .object({
-      event: z.literal("charge.dispute.create"),
-      data: z.object({ transaction: z.object({ reference: z.string() }) }),
-    })
-    .transform(({ data }) => ({ type: "dispute", transactionReference: data.transaction.reference }));
+    .object({ event: z.string().startsWith("charge.dispute."), data: disputeSchema })
+    .transform(({ data }) => ({ type: "dispute", dispute: data }));
   return z.union([chargeEventSchema, refundEventSchema, disputeEventSchema]).catch({ type: "ignored" });
 }

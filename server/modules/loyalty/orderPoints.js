@@ -18,6 +18,9 @@ export async function creditOrderPoints(transaction, order) {
     remainingPoints: Math.max(points - owedPoints, 0),
     expiresAt: addMonths(transaction.clock.now(), POINTS_LIFETIME_MONTHS),
   });
+
+  const isChargedBack = order.paidKobo - order.refundedKobo < order.totalKobo;
+  if (isChargedBack) await reverseOrderPoints(transaction, order);
 }
 
 async function calculateUnreversedPoints({ database }, order) {

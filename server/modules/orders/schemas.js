@@ -45,7 +45,7 @@ export const addressSnapshotSchema = coordinatesSchema.extend({
 
 export const refundSchema = z.object({
   id: z.string(),
-  cause: z.enum(["cancellation", "line_removal", "surplus", "failed_delivery", "support"]),
+  cause: z.enum(["cancellation", "line_removal", "surplus", "failed_delivery", "support", "chargeback"]),
   amountKobo: z.int(),
   status: z.enum(["queued", "submitted", "needs_attention", "processed", "failed"]),
 });

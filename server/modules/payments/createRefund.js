@@ -46,11 +46,11 @@ async function insertRefund(transaction, order, { paymentAttemptId, cause, amoun
 }
 
 /**
- * Refunds part or all of what was paid for a locked order. An amount of zero does nothing.
+ * Refunds part or all of what was paid for a locked order, and returns the refund. An amount of zero does nothing.
  * `bearer` is "vendor" or "platform" once the order is settled. A cash order needs the transfer's `bankReference`.
  */
 export async function refundOrder(transaction, previousOrder, { cause, amountKobo, bearer, bankReference }) {
-  if (amountKobo === 0) return;
+  if (amountKobo === 0) return null;
   const refundedKobo = previousOrder.refundedKobo + amountKobo;
   const order = await updateOrder(transaction, previousOrder.id, {
     refundedKobo,
@@ -67,6 +67,7 @@ export async function refundOrder(transaction, previousOrder, { cause, amountKob
   const paymentAttemptId = paidAttempt?.id;
   const refund = await insertRefund(transaction, order, { paymentAttemptId, cause, amountKobo, bearer });
   if (!paymentAttemptId) await settleRefundByBank(transaction, refund, bankReference);
+  return refund;
 }
 
 /** Refunds what the customer has paid beyond the order's current total. */

@@ -2,7 +2,7 @@ import { assert, asyncProperty, array, constantFrom, nat, record } from "fast-ch
 import { expect } from "vitest";
 import { createSupportAgent, createVendor } from "../../test/accountFixtures.js";
 import { findMoneyViolations, NO_MONEY_VIOLATIONS } from "../../test/moneyInvariants.js";
-import { advanceOrder, createOrderWithDrink, getOrder } from "../../test/orderFixtures.js";
+import { advanceOrder, createOrderWithDrink, getOrder, listRows } from "../../test/orderFixtures.js";
 import { test } from "../../test/serverTest.js";
 
 const pickByIndex = (values, number) => values[number % values.length];
@@ -63,6 +63,15 @@ const ACTIONS = {
       bankReference: `TRF-${refundedKobo}`,
     });
   },
+  async chargeBack({ server, fixture, webhooks }, number) {
+    const attempt = (await listRows(server, "paymentAttempts")).find(({ status }) => status === "paid");
+    const { paidKobo, refundedKobo, refunds } = await getOrder(fixture);
+    if (!attempt || refunds.some(({ cause }) => cause === "chargeback")) return;
+    const amount = Math.floor((paidKobo - refundedKobo) / pickByIndex([1, 3], number));
+    await server.fakePaystack.reportDispute(attempt.reference, { resolution: "merchant-accepted", amount });
+    webhooks.push(...server.fakePaystack.takeHeldWebhooks());
+    await server.fakePaystack.sendWebhook(webhooks.at(-1));
+  },
 };
 
 function createSteps(actionNames, minLength, maxLength) {
@@ -73,7 +82,7 @@ function createSteps(actionNames, minLength, maxLength) {
 const PHASES = [
   createSteps(["openCheckout", "pay", "decline", "payEarlierCheckout", "sendAnyWebhook", "switchToCash"], 2, 5),
   createSteps(Object.keys(ACTIONS), 1, 6),
-  createSteps(["advance", "failDelivery", "deliver", "settle", "refund", "payEarlierCheckout"], 3, 8),
+  createSteps(["advance", "failDelivery", "deliver", "settle", "refund", "chargeBack", "payEarlierCheckout"], 3, 8),
 ];
 
 async function runSequence(server, steps) {

@@ -1,6 +1,6 @@
 import { RequestError } from "../../http/errors.js";
 import { recordCharge } from "./recordCharge.js";
-import { reportDispute } from "./reportDispute.js";
+import { recordDispute } from "./recordDispute.js";
 import { verifyTransactionRefunds } from "./verifyRefunds.js";
 
 // Paystack redirects to HTTPS addresses only, so this page forwards to the app. Opening it confirms nothing.
@@ -21,7 +21,7 @@ async function handleWebhook(context, { body, headers }) {
   if (!webhook) throw new RequestError(401, "invalid_signature", "x-paystack-signature does not match the body.");
   if (webhook.type === "charge") await recordCharge(context, webhook.charge);
   if (webhook.type === "refund") await verifyTransactionRefunds(context, webhook.transactionReference);
-  if (webhook.type === "dispute") await reportDispute(context, webhook.transactionReference);
+  if (webhook.type === "dispute") await recordDispute(context, webhook.dispute);
   return {};
 }
 

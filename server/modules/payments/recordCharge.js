@@ -2,12 +2,13 @@ import { runInTransaction } from "../../database/runInTransaction.js";
 import { postEntries } from "../ledger/postEntries.js";
 import { abortOrder } from "../orders/abortOrder.js";
 import { SYSTEM_ACTOR } from "../orders/actors.js";
-import { addOrderEvent, lockOrder, updateOrder } from "../orders/orderRows.js";
+import { addOrderEvent, updateOrder } from "../orders/orderRows.js";
 import { placeOrder } from "../orders/placeOrder.js";
 import { publishOrderChange } from "../orders/publishOrderChange.js";
 import { openSystemTicket } from "../tickets/openSystemTicket.js";
 import { isVendorOpen } from "./checkVendorOpen.js";
 import { refundOverpayment, refundSurplusAttempt } from "./createRefund.js";
+import { lockAttempt } from "./lockAttempt.js";
 
 /** The statuses of an attempt that can still succeed. */
 export const OPEN_ATTEMPT_STATUSES = ["pending", "failed"];
@@ -78,16 +79,10 @@ async function recordSuccess(transaction, { order, attempt, charge }) {
 /** Applies a charge from a signed webhook or a verify call. Repeated and out-of-order reports are harmless. */
 export function recordCharge(context, charge) {
   return runInTransaction(context, async (transaction) => {
-    const attemptQuery = transaction.database.selectFrom("paymentAttempts").where("reference", "=", charge.reference);
-    const knownAttempt = await attemptQuery.select("orderId").executeTakeFirst();
-    if (!knownAttempt) return;
+    const payment = await lockAttempt(transaction, charge.reference);
+    if (!payment || !OPEN_ATTEMPT_STATUSES.includes(payment.attempt.status)) return;
 
-    // The order's lock guards its attempts, so the attempt is read again under it.
-    const order = await lockOrder(transaction, knownAttempt.orderId, SYSTEM_ACTOR);
-    const attempt = await attemptQuery.selectAll().executeTakeFirstOrThrow();
-    if (!OPEN_ATTEMPT_STATUSES.includes(attempt.status)) return;
-
-    const report = { order, attempt, charge };
+    const report = { ...payment, charge };
     if (charge.status === "failed") return recordFailure(transaction, report);
     if (charge.status !== "success") return;
     const isBookable = charge.isExpectedDomain && charge.currency === "NGN";

@@ -44,6 +44,12 @@ export async function settleRefundByBank(transaction, refund, bankReference) {
   await postRefundTransfer(transaction, { ...refund, account: "bank", bankReference });
 }
 
+/** Records that the customer's bank took a refund's money back from Paystack. The order is locked. */
+export async function settleRefundByChargeback(transaction, refund) {
+  await updateRefund(transaction, refund, { status: "processed" });
+  await postRefundTransfer(transaction, { ...refund, account: "paystack" });
+}
+
 /** Paystack deducts a refund from the balance when it accepts it, and puts it back if it fails. */
 async function postPaystackBalanceChange(transaction, { orderId, amountKobo, status: previousStatus }, status) {
   const wasDeducted = previousStatus !== "queued";

@@ -3,6 +3,8 @@ import { RequestError } from "../../../http/errors.js";
 import { checkActionAllowed, listAllowedActions } from "../../orders/orderActions.js";
 import { checkNoConflictOfInterest } from "../conflictOfInterest.js";
 
+const canSettleRefund = (order, refund) => refund.status === "failed" && !order.hasOpenDispute;
+
 /** Support's actions that leave the status as it is. The transition table holds the others. */
 const RULES = {
   reassignRider: {
@@ -26,8 +28,8 @@ const RULES = {
     refusalMessage: "This order has no money that can be refunded now.",
   },
   settleRefund: {
-    isAllowed: (order) => order.refunds.some((refund) => refund.status === "failed"),
-    refusalMessage: "This refund has already been sent again or paid.",
+    isAllowed: (order) => order.refunds.some((refund) => canSettleRefund(order, refund)),
+    refusalMessage: "This refund has already been sent again or paid, or the bank is disputing the payment.",
   },
   issueVoucher: {
     isAllowed: (order) => order.voucherLimitKobo > 0 && !order.customer.deletedAt,
@@ -42,7 +44,7 @@ export function listSupportActions(order) {
 }
 
 export function listRefundActions(order, refund) {
-  return refund.status === "failed" && !order.hasConflictOfInterest ? ["settleRefund"] : [];
+  return canSettleRefund(order, refund) && !order.hasConflictOfInterest ? ["settleRefund"] : [];
 }
 
 export function checkSupportActionAllowed(order, actor, action) {

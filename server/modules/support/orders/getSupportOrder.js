@@ -21,6 +21,10 @@ function selectVendorRefundLimit(eb) {
     .where("account", "=", "vendor_payable");
 }
 
+function selectOpenDisputes(eb) {
+  return eb.selectFrom("disputes").whereRef("orderId", "=", "orders.id").where("disputes.status", "=", "open");
+}
+
 function getSupportFields({ database, clock }, orderId) {
   return database
     .selectFrom("orders")
@@ -29,6 +33,7 @@ function getSupportFields({ database, clock }, orderId) {
       selectParty(eb, "users", "orders.riderId").as("rider"),
       selectParty(eb, "vendors", "orders.vendorId").as("vendor"),
       selectVendorRefundLimit(eb).as("vendorRefundLimitKobo"),
+      eb.exists(selectOpenDisputes(eb)).as("hasOpenDispute"),
       createLateReasonExpression(clock.now()).as("lateReason"),
     ])
     .where("id", "=", orderId)
@@ -61,13 +66,15 @@ function hidePhoneNumbers({ customer, rider }) {
 /** Returns an order with its parties, its history, the limits on what support can pay out, and `actor`'s actions. */
 export async function getSupportOrder(context, { orderId, actor }) {
   const row = await getOrder(context, { orderId, actor });
+  const supportFields = await getSupportFields(context, orderId);
   const order = {
     ...row,
-    ...(await getSupportFields(context, orderId)),
+    ...supportFields,
     ...(await getOrderHistory(context, orderId)),
     hasConflictOfInterest: isOrderParty(actor, row),
     vendorEarningsKobo: calculateVendorEarnings(row).earningsKobo,
-    refundLimitKobo: row.paidKobo - row.refundedKobo,
+    // The bank may yet take a disputed payment back, and the customer would then have it twice.
+    refundLimitKobo: supportFields.hasOpenDispute ? 0 : row.paidKobo - row.refundedKobo,
     voucherLimitKobo: await getVoucherLimitKobo(context, { orderId }),
   };
   return {

@@ -3,20 +3,15 @@ import { createSupportAgent } from "../../../test/accountFixtures.js";
 import { listStatusCodes } from "../../../test/listStatusCodes.js";
 import { getLedgerBalances, getOrder, listRows } from "../../../test/orderFixtures.js";
 import { test } from "../../../test/serverTest.js";
-import { createSupportFixture, getSupportOrder, requestOrderAction } from "../test/supportFixtures.js";
+import {
+  createBlockedRefund,
+  createSupportFixture,
+  getSupportOrder,
+  requestOrderAction,
+} from "../test/supportFixtures.js";
 
 function requestRefund(fixture, body, headers) {
   return requestOrderAction(fixture, "refund", { amountKobo: 1_000_00, bearer: "platform", ...body }, headers);
-}
-
-/** Returns a cancelled order's fixture with the `refundId` to which Paystack gave `paystackStatus`. */
-async function createBlockedRefund(server, paystackStatus = "failed") {
-  const fixture = await createSupportFixture(server, { stage: "placed" });
-  await fixture.customer.post(`/orders/${fixture.order.id}/cancel`);
-  await server.runQueuedJobs();
-  const [refund] = await listRows(server, "refunds");
-  await server.fakePaystack.settleRefund(refund.reference, paystackStatus);
-  return { ...fixture, refundId: refund.id };
 }
 
 const requestRetry = (fixture) => requestOrderAction(fixture, "retry-refund", { refundId: fixture.refundId });

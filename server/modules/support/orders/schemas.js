@@ -56,6 +56,7 @@ export const supportOrderSchema = sharedOrderSchema.extend({
   deliveryNote: z.string(),
   etaAt: z.date().nullable(),
   hasConflictOfInterest: z.boolean(),
+  hasOpenDispute: z.boolean(),
   paidKobo: z.int(),
   riderPayKobo: z.int().nullable(),
   vendorEarningsKobo: z.int(),

@@ -1,11 +1,21 @@
 import { createSupportAgent } from "../../../test/accountFixtures.js";
-import { createOrderFixture } from "../../../test/orderFixtures.js";
+import { createOrderFixture, listRows } from "../../../test/orderFixtures.js";
 import { createGrantChanges } from "../../accounts/changeRoles.js";
 
 /** Returns an order fixture with an `agent`. By default the order was paid online and is delivered. */
 export async function createSupportFixture(server, options) {
   const fixture = await createOrderFixture(server, { stage: "delivered", paymentMethod: "online", ...options });
   return { ...fixture, agent: await createSupportAgent(server) };
+}
+
+/** Returns a cancelled order's fixture with the `refundId` to which Paystack gave `paystackStatus`. */
+export async function createBlockedRefund(server, paystackStatus = "failed") {
+  const fixture = await createSupportFixture(server, { stage: "placed" });
+  await fixture.customer.post(`/orders/${fixture.order.id}/cancel`);
+  await server.runQueuedJobs();
+  const [refund] = await listRows(server, "refunds");
+  await server.fakePaystack.settleRefund(refund.reference, paystackStatus);
+  return { ...fixture, refundId: refund.id };
 }
 
 /** Sends the agent's action on the fixture's order, and returns the response even when it is a refusal. */

@@ -4,6 +4,7 @@ import { Banner } from "../../../../components/ui/index.js";
 const CAUSE_MESSAGES = {
   line_removal: "This is for an item that was unavailable.",
   surplus: "This payment wasn't needed for your order.",
+  chargeback: "Your bank asked for it back.",
 };
 
 const PROBLEM_MESSAGES = {

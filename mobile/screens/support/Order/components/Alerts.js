@@ -17,6 +17,14 @@ export function Alerts({ order }) {
           message="The rider entered too many wrong codes."
         />
       )}
+      {order.hasOpenDispute && (
+        <Banner
+          tone="danger"
+          icon="bank-outline"
+          title="The bank is disputing this payment"
+          message="Answer it in Paystack's dashboard. You can't refund the order until it is resolved."
+        />
+      )}
       {order.refunds.map((refund) => (
         <RefundAlert key={refund.id} order={order} refund={refund} />
       ))}

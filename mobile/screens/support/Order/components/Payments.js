@@ -16,6 +16,7 @@ const REFUND_LABELS = {
   surplus: "Refund of an extra payment",
   failed_delivery: "Refund for a failed delivery",
   support: "Refund from support",
+  chargeback: "Chargeback",
 };
 
 const REFUND_STATUS_LABELS = {
