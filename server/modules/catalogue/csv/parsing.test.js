@@ -67,6 +67,7 @@ test.each([
   ["two price columns", "Name,Price,Unit price\nZobo,1,2", "The columns “Price” and “Unit price” mean the same."],
   ["an unclosed quote", 'Name,Price\nZobo,500\n"Kunu,600\nMalt,700', "Row 3 has a quotation mark"],
   ["20,001 rows", `Name,Price\n${"Zobo,500\n".repeat(20_001)}`, "This file has more than 20,000 rows"],
+  ["1,048,577 rows", `Name,Price${"\n".repeat(1_048_576)}Zobo,500`, "This file has more than a million blank rows."],
 ])("refuses a file with %s", (description, content, expected) => {
   expect(() => parseCsv(content)).toThrow(expected);
 });

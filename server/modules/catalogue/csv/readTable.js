@@ -6,7 +6,10 @@ import { unescapeFormula } from "./formulaEscaping.js";
 
 const DELIMITERS = [",", ";", "\t"];
 const MAX_HEADER_ROW_NUMBER = 50;
+const HEADER_SEARCH_LENGTH = 100_000;
 const MAX_COLUMN_COUNT = 200;
+// A spreadsheet that is formatted to its last row saves every blank one.
+const MAX_SPREADSHEET_ROW_COUNT = 1_048_576;
 // Fast mode splits the whole file into lines first, even when only the first rows are read.
 const PARSER_OPTIONS = { newline: "\n", fastMode: false };
 
@@ -14,6 +17,8 @@ const ENCODING_MESSAGE =
   "This file isn't UTF-8 text. Open it in your spreadsheet app, choose Save As, and pick CSV UTF-8.";
 const NO_HEADER_MESSAGE =
   "We couldn't find the headings Name and Price. Put them in a row above your items, with commas, semicolons or tabs between the columns.";
+const ROW_COUNT_MESSAGE = `This file has more than ${formatCount(MAX_ITEM_COUNT)} rows, the most that a catalogue holds.`;
+const BLANK_ROW_COUNT_MESSAGE = "This file has more than a million blank rows. Delete them and save it again.";
 
 const createFileError = (message) => new RequestError(400, "invalid_file", message);
 
@@ -27,8 +32,9 @@ function decodeText(fileBytes) {
 
 /** The header is the first row with a name and a price column, and the delimiter is the one that reveals it. */
 function findHeader(text) {
+  const searchedText = text.slice(0, HEADER_SEARCH_LENGTH);
   for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse(text, { ...PARSER_OPTIONS, delimiter, preview: MAX_HEADER_ROW_NUMBER });
+    const { data } = Papa.parse(searchedText, { ...PARSER_OPTIONS, delimiter, preview: MAX_HEADER_ROW_NUMBER });
     for (const [index, cells] of data.entries()) {
       const headings = cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim());
       const columns = headings.map(findColumn);
@@ -61,12 +67,9 @@ function readRows(text, header) {
     if (errors.length > 0) {
       throw createFileError(`Row ${rowNumber} has a quotation mark (") that is unclosed or out of place.`);
     }
+    if (rowNumber > MAX_SPREADSHEET_ROW_COUNT) throw createFileError(BLANK_ROW_COUNT_MESSAGE);
     if (rowNumber <= header.rowNumber || cells.every((cell) => cell.trim() === "")) return;
-    if (rows.length === MAX_ITEM_COUNT) {
-      throw createFileError(
-        `This file has more than ${formatCount(MAX_ITEM_COUNT)} rows, the most that a catalogue holds.`,
-      );
-    }
+    if (rows.length === MAX_ITEM_COUNT) throw createFileError(ROW_COUNT_MESSAGE);
     rows.push({ rowNumber, cells: cells.slice(0, MAX_COLUMN_COUNT).map((cell) => unescapeFormula(cell.trim())) });
   }
 
