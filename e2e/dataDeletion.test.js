@@ -18,6 +18,14 @@ test("a confirmed request signs the user out 14 days later", async ({ server, op
   await expect(getButton(page, "Continue with Google")).toBeVisible();
 });
 
+test("a user without a phone number requests deletion", async ({ server, openApp }) => {
+  const page = await openApp(await createUser(server, { phone: null }));
+  await tapButton(page, "Not joining? Delete my data");
+  await tapButton(page, "Request deletion");
+  await answerDialog(page, "Delete my data");
+  await expect(getButton(page, "Withdraw request")).toBeVisible();
+});
+
 test("a user withdraws their request", async ({ server, openApp }) => {
   const user = await createUser(server);
   await user.post("/me/deletion");

@@ -1,13 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { createStackNavigator } from "@react-navigation/stack";
 import { ROLE_ROUTES } from "./roleRoutes.js";
 import { SHARED_SCREENS } from "./sharedRoutes.js";
+import { Stack, STACK_OPTIONS } from "./stack.js";
 import { TabBar } from "./TabBar.js";
 
-const Stack = createStackNavigator();
 const Tabs = createBottomTabNavigator();
-
-const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 // Opening another order or ticket adds a screen, so that nothing typed for one is carried over to the next.
 const getScreenId = ({ params }) => params?.ticketId ?? params?.orderId ?? params?.vendorId;

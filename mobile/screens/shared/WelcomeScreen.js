@@ -6,7 +6,7 @@ import { Button, IconButton } from "../../components/ui/index.js";
 import { useSignOut, useUpdateProfile, useUser } from "../../hooks/shared/useAccount.js";
 
 /** Asks a new user for their name and phone number. */
-export function WelcomeScreen() {
+export function WelcomeScreen({ navigation }) {
   const user = useUser();
   const signOut = useSignOut();
   const updateProfile = useUpdateProfile();
@@ -28,6 +28,11 @@ export function WelcomeScreen() {
     >
       <ScrollContent>
         <ProfileFields control={control} />
+        <Button
+          variant="plain"
+          label={user.deletionRequestedAt ? "See your deletion request" : "Not joining? Delete my data"}
+          onPress={() => navigation.navigate("DataDeletion")}
+        />
       </ScrollContent>
     </Screen>
   );
