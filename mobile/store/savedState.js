@@ -5,7 +5,8 @@ export async function readSavedState(storage) {
   return JSON.parse(await storage.getItem(STORAGE_KEY));
 }
 
-/** Saves the cart and the session without its token, which belongs in the token store. */
-export function writeSavedState(storage, { cart, session: { token, ...session } }) {
-  return token ? storage.setItem(STORAGE_KEY, JSON.stringify({ cart, session })) : storage.removeItem(STORAGE_KEY);
+/** Saves the state without the session's token, which belongs in the token store. */
+export function writeSavedState(storage, { cart, outbox, session: { token, ...session } }) {
+  if (!token) return storage.removeItem(STORAGE_KEY);
+  return storage.setItem(STORAGE_KEY, JSON.stringify({ cart, outbox, session }));
 }

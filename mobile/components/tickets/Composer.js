@@ -10,7 +10,7 @@ import { MAX_FONT_SCALE } from "../ui/Text.js";
 export function Composer({ conversation, leading }) {
   const [text, setText] = useState("");
   const { data: message } = ticketMessageSchema.safeParse({ body: text });
-  useDiscardGuard(Boolean(message) || conversation.outbox.some(({ status }) => status !== "sent"));
+  useDiscardGuard(Boolean(message));
 
   function sendMessage() {
     conversation.sendMessage(message.body);

@@ -8,7 +8,7 @@ const CAPTIONS = { sending: "Sending…", sent: "Sent" };
 export function OutboxMessage({ message, onRetry, onDiscard }) {
   return (
     <Column gap="xs">
-      <MessageBubble body={message.body} caption={CAPTIONS[message.status]} isOwn />
+      <MessageBubble body={message.data.body} caption={CAPTIONS[message.status]} isOwn />
       {message.status === "failed" && (
         <>
           <Text role="alert" variant="caption" color={colors.danger} align="right">

@@ -1,12 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
 import { nanoid } from "@reduxjs/toolkit";
 import { useQueryClient } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect } from "react";
+import { useDispatch, useSelector } from "react-redux";
 import { invalidatePaths } from "../../api/queryClient.js";
 import { usePagedQuery } from "../../api/useApiQuery.js";
 import { useApi } from "../../context/ApiContext.js";
+import { useDialog } from "../../context/DialogContext.js";
+import { messageAdded, messageRemoved, messageUpdated } from "../../store/outboxSlice.js";
 
 const BASE_PATHS = { user: "/tickets", agent: "/support/tickets" };
+
+/** A ticket's first message has no `ticketId`. It belongs to its order's conversation, or to the new question. */
+function belongsToConversation(message, { ticketId, orderId }) {
+  if (message.ticketId) return message.ticketId === ticketId;
+  return message.data.orderId ? message.data.orderId === orderId : !ticketId && !orderId;
+}
+
+/** Returns the conversation's outbox messages that are not in `listedMessages`, and removes those that are. */
+function useOutbox(conversationIds, listedMessages = []) {
+  const dispatch = useDispatch();
+  const outbox = useSelector((state) => state.outbox);
+  const isListed = ({ clientId }) => listedMessages.some((message) => message.clientId === clientId);
+
+  // This also removes a message that was marked as failed when only its response was lost.
+  useEffect(() => {
+    for (const { clientId } of outbox.filter(isListed)) dispatch(messageRemoved(clientId));
+  });
+
+  return outbox.filter((message) => belongsToConversation(message, conversationIds) && !isListed(message));
+}
 
 /**
  * A ticket's messages for a `senderType` of "user" or "agent", with an outbox of those that the server has not listed
@@ -14,39 +37,34 @@ const BASE_PATHS = { user: "/tickets", agent: "/support/tickets" };
  */
 export function useConversation({ senderType, ticketId, newTicket }) {
   const api = useApi();
+  const dialog = useDialog();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const basePath = BASE_PATHS[senderType];
   const messagesPath = `${basePath}/${ticketId}/messages`;
   const query = usePagedQuery(messagesPath, { enabled: Boolean(ticketId) });
-  const [outbox, setOutbox] = useState([]);
+  const outbox = useOutbox({ ticketId, orderId: newTicket?.orderId }, query.data?.rows);
 
-  // This also clears a message that was marked as failed when only its response was lost.
-  const isListed = ({ clientId }) => query.data?.rows.some((row) => row.clientId === clientId);
-  if (outbox.some(isListed)) setOutbox(outbox.filter((message) => !isListed(message)));
-
-  function updateMessage({ clientId }, changes) {
-    setOutbox((messages) =>
-      messages.map((message) => (message.clientId === clientId ? { ...message, ...changes } : message)),
-    );
-  }
-
-  async function submitMessage(message) {
-    updateMessage(message, { status: "sending" });
+  async function submitMessage({ clientId, url, data }) {
+    dispatch(messageUpdated({ clientId, status: "sending" }));
     try {
-      const response = await api.post(message.url, message.data, { headers: { "Idempotency-Key": message.clientId } });
-      updateMessage(message, { status: "sent" });
+      const response = await api.post(url, data, { headers: { "Idempotency-Key": clientId } });
       if (response.ticketId !== ticketId) navigation.setParams({ ticketId: response.ticketId });
+      dispatch(messageUpdated({ clientId, status: "sent", ticketId: response.ticketId }));
     } catch (error) {
-      updateMessage(message, { status: "failed", errorMessage: error.message });
+      dispatch(messageUpdated({ clientId, status: "failed", errorMessage: error.message }));
+      if (!navigation.isFocused()) {
+        dialog.alert({ title: "Your message wasn't sent", message: "We kept it. Open the conversation to try again." });
+      }
     }
     await invalidatePaths(queryClient, [basePath]);
   }
 
   function sendMessage(body) {
     const request = ticketId ? { url: messagesPath, data: { body } } : { url: basePath, data: { ...newTicket, body } };
-    const message = { ...request, clientId: nanoid(), body };
-    setOutbox((messages) => [...messages, message]);
+    const message = { ...request, clientId: nanoid(), ticketId };
+    dispatch(messageAdded(message));
     submitMessage(message);
   }
 
@@ -59,7 +77,6 @@ export function useConversation({ senderType, ticketId, newTicket }) {
     canSend: Boolean(ticketId) || outbox.length === 0,
     sendMessage,
     retryMessage: submitMessage,
-    discardMessage: ({ clientId }) =>
-      setOutbox((messages) => messages.filter((message) => message.clientId !== clientId)),
+    discardMessage: ({ clientId }) => dispatch(messageRemoved(clientId)),
   };
 }
