@@ -1,7 +1,7 @@
 import { DEMO_RIDER_APPLICATION, DEMO_VENDOR_APPLICATION } from "@kawo/dev/seed/seedApplications.js";
 import { createRider, createSupportAgent, createUser, createVendor } from "@kawo/server/test/accountFixtures.js";
 import { createOrderFixture } from "@kawo/server/test/orderFixtures.js";
-import { answerDialog, getButton, getField, getLabelled, getText, tapButton } from "./test/actions.js";
+import { answerDialog, confirmPinAt, getButton, getField, getLabelled, getText, tapButton } from "./test/actions.js";
 import { expect, test } from "./test/fixtures.js";
 import { applyAsRider, openApplication, openPartner } from "./test/partnerActions.js";
 
@@ -83,6 +83,20 @@ test("a remittance clears the cash that a rider holds", async ({ server, openApp
   await tapButton(agentPage, "Record a remittance");
   await recordTransfer(agentPage, "nip-0002");
   await expect(getLabelled(agentPage, "Cash held ₦0.00")).toBeVisible();
+});
+
+test("support changes a vendor's address", async ({ server, openApp }) => {
+  await createVendor(server);
+  const agentPage = await openApp(await createSupportAgent(server));
+  await openPartner(agentPage, { list: "Vendors", name: "Iya Bisi Kitchen" });
+  await tapButton(agentPage, "Change address");
+  await tapButton(agentPage, /Move the pin$/);
+  await tapButton(agentPage, /Search for another place$/);
+  await confirmPinAt(agentPage, "Surulere");
+  await getField(agentPage, "Number and street").fill("3 Adeniran Ogunsanya Street");
+  await getField(agentPage, "Reason").fill("The shop moved");
+  await tapButton(agentPage, "Save address");
+  await expect(getText(agentPage, "Active · Restaurant · Surulere, Lagos")).toBeVisible();
 });
 
 test("support changes a vendor's bank account", async ({ server, openApp }) => {

@@ -103,6 +103,45 @@ test("a failed message stays until its retry succeeds", async ({ server, openApp
   await expect(getText(page, "Any news?")).toHaveCount(1);
 });
 
+test("an unsent message can be retried after a restart", async ({ server, openApp }) => {
+  const { page } = await openAccountWithTicket({ server, openApp });
+  await openConversation(page);
+  await page.route("**/messages", (route) => route.abort(), { times: 1 });
+  await sendMessage(page, "Any news?");
+  await getButton(page, "Retry").waitFor();
+
+  await page.reload();
+  await openTab(page, "Account");
+  await openConversation(page);
+  await tapButton(page, "Retry");
+  await expect.poll(() => listRows(server, "messages")).toContainEqual(expect.objectContaining({ body: "Any news?" }));
+});
+
+test("an unsent first message is kept after leaving its screen", async ({ server, openApp }) => {
+  const page = await openApp(await createCustomer(server));
+  await openTab(page, "Account");
+  await tapButton(page, /^Support/);
+  await getText(page, "No conversations yet").waitFor();
+  await tapButton(page, "Ask a question");
+  await page.route("**/tickets", (route) => route.abort(), { times: 1 });
+  await sendMessage(page, "Do you deliver to Epe?");
+  await getButton(page, "Retry").waitFor();
+
+  await tapButton(page, "Back");
+  await tapButton(page, "Ask a question");
+  await expect(getText(page, "Do you deliver to Epe?")).toBeVisible();
+});
+
+test("a ticket with no order has its own audit log", async ({ server, openApp }) => {
+  await createTicket(await createCustomer(server));
+  const page = await openApp(await createSupportAgent(server));
+  await tapButton(page, /^Amaka Obi/);
+  await sendMessage(page, "We are checking");
+  await getText(page, /^Zainab from Kawo/).waitFor();
+  await tapButton(page, "Audit log");
+  await expect(getText(page, "Replied to ticket")).toBeVisible();
+});
+
 test("leaving a conversation asks before discarding a draft", async ({ server, openApp }) => {
   const { page } = await openAccountWithTicket({ server, openApp });
   await openConversation(page);

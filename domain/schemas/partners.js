@@ -34,11 +34,16 @@ const bankAccountSchema = z.object({
 
 export const bankAccountChangeSchema = reasonSchema.extend({ bankAccount: bankAccountSchema });
 
-export const vendorApplicationSchema = pointSchema
+const vendorAddressSchema = pointSchema.extend({
+  addressLine: createRequiredTextSchema(200, "Enter the shop's number and street."),
+});
+
+export const vendorAddressChangeSchema = vendorAddressSchema.extend(reasonSchema.shape);
+
+export const vendorApplicationSchema = vendorAddressSchema
   .extend({
     name: createRequiredTextSchema(80, "Enter your shop's name."),
     category: z.enum(VENDOR_CATEGORIES, "Choose what kind of shop it is."),
-    addressLine: createRequiredTextSchema(200, "Enter the shop's number and street."),
     phone: phoneNumberSchema,
     cacNumber: createCodeSchema({
       pattern: CAC_NUMBER_PATTERN,

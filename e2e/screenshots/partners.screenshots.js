@@ -59,6 +59,9 @@ test("settlement", async ({ server, openApp }) => {
   await openTab(page, "Vendors");
   await page.getByRole("radio", { name: "All" }).click();
   await saveScreenshot(page, "partners-vendors");
+  await tapButton(page, /^Iya Bisi Kitchen/);
+  await tapButton(page, "Change address");
+  await saveScreenshot(page, "partners-address");
 });
 
 test("data deletion", async ({ server, openApp }) => {

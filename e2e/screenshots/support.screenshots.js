@@ -60,6 +60,9 @@ test("the ticket queue", async ({ server, openApp }) => {
   const page = await openApp(demo.agent);
   await getButton(page, /^Amaka Obi/).waitFor();
   await saveScreenshot(page, "support-tickets");
+  await tapButton(page, /^Tunde Afolabi/);
+  await saveScreenshot(page, "support-ticket-general");
+  await tapButton(page, "Back");
   await tapButton(page, /^Amaka Obi/);
   await saveScreenshot(page, "support-ticket");
   await saveSheetScreenshot(page, "Resolve", "support-resolve");
@@ -129,6 +132,9 @@ test("orders to settle", async ({ server, openApp }) => {
   await saveScreenshot(page, "support-orders-to-settle");
   await openOrder(page, failedOrder);
   await saveSheetScreenshot(page, "Decide who is paid", "support-settle-order");
+  await server.fakePaystack.reportDispute(server.fakePaystack.listTransactions().at(-1).reference, {});
+  await getText(page, "The bank is disputing this payment").waitFor();
+  await saveScreenshot(page, "support-order-dispute");
   await tapButton(page, "Back");
   await openOrder(page, refundedOrder);
   await saveScreenshot(page, "support-order-refund-alerts");

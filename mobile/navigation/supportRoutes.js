@@ -6,6 +6,7 @@ import { PartnerScreen } from "../screens/support/Partner/index.js";
 import { PartnersScreen } from "../screens/support/Partners/index.js";
 import { SupportTicketScreen } from "../screens/support/Ticket/index.js";
 import { TicketQueueScreen } from "../screens/support/TicketQueueScreen.js";
+import { VendorAddressScreen } from "../screens/support/VendorAddressScreen.js";
 import { ACCOUNT_TAB } from "./sharedRoutes.js";
 
 export const SUPPORT_ROUTES = {
@@ -21,5 +22,6 @@ export const SUPPORT_ROUTES = {
     Order: SupportOrderScreen,
     Partner: PartnerScreen,
     Ticket: SupportTicketScreen,
+    VendorAddress: VendorAddressScreen,
   },
 };

@@ -1,5 +1,6 @@
 import { usePagedQuery } from "../../api/useApiQuery.js";
 
-export function useAuditLog({ orderId, partnerId }) {
-  return usePagedQuery(orderId ? `/support/orders/${orderId}/audit-log` : `/support/partners/${partnerId}/audit-log`);
+/** `collection` is "orders", "partners" or "tickets". */
+export function useAuditLog({ collection, id }) {
+  return usePagedQuery(`/support/${collection}/${id}/audit-log`);
 }

@@ -9,6 +9,7 @@ const SUCCESS_MESSAGES = {
   suspend: "Partner suspended",
   reinstate: "Partner reinstated",
   "bank-account": "Bank account changed",
+  address: "Address changed",
   payouts: "Payout recorded",
   remittances: "Remittance recorded",
 };

@@ -1,11 +1,12 @@
 import { formatPhoneNumber, vendorApplicationSchema } from "@kawo/domain";
-import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { ChoiceField, CodeField, FormField, useSchemaForm } from "../../components/forms/index.js";
 import { PinPicker } from "../../components/map/PinPicker.js";
+import { PinRow } from "../../components/map/PinRow.js";
+import { usePinField } from "../../components/map/usePinField.js";
 import { ApplicationForm, EMPTY_BANK_ACCOUNT } from "../../components/partners/ApplicationForm.js";
 import { ApplicationGate } from "../../components/partners/ApplicationGate.js";
-import { CardList, ListRow, SectionTitle } from "../../components/ui/index.js";
+import { SectionTitle } from "../../components/ui/index.js";
 import { CATEGORY_APPEARANCE } from "../../constants/labels.js";
 import { useUser } from "../../hooks/shared/useAccount.js";
 import { useDiscardGuard } from "../../hooks/shared/useDiscardGuard.js";
@@ -19,6 +20,8 @@ const NEW_APPLICATION = {
   bankAccount: EMPTY_BANK_ACCOUNT,
 };
 
+const PIN_PLACEHOLDER = { title: "Place your shop on the map", subtitle: "Riders pick up from this spot." };
+
 export function VendorApplicationScreen() {
   return (
     <ApplicationGate type="vendor" renderForm={(application) => <VendorForm rejectedApplication={application} />} />
@@ -29,37 +32,17 @@ function VendorForm({ rejectedApplication }) {
   const user = useUser();
   const phone = formatPhoneNumber(rejectedApplication?.phone ?? user.phone);
   const form = useSchemaForm(vendorApplicationSchema, { ...NEW_APPLICATION, ...rejectedApplication, phone });
-  const { control, formState, getValues, setValue } = form;
+  const { control, formState } = form;
   const category = useWatch({ control, name: "category" });
-  const [pin, setPin] = useState(rejectedApplication);
-  const [isPinning, setIsPinning] = useState(false);
-  const pinError = formState.errors.lat ?? formState.errors.lng;
+  const pinField = usePinField({ form, lineField: "addressLine", initialPin: rejectedApplication });
   useDiscardGuard(formState.isDirty);
-
-  function applyPin(newPin) {
-    const values = { lat: newPin.lat, lng: newPin.lng, addressLine: getValues("addressLine") || newPin.line };
-    for (const [name, value] of Object.entries(values)) {
-      setValue(name, value, { shouldDirty: true, shouldValidate: formState.isSubmitted });
-    }
-    setPin(newPin);
-    setIsPinning(false);
-  }
 
   // The form scrolls to an invalid text field by itself, but not to the pin's row.
   function showPinError(errors) {
-    if (Object.keys(errors).every((name) => name === "lat" || name === "lng")) setIsPinning(true);
+    if (Object.keys(errors).every((name) => name === "lat" || name === "lng")) pinField.openPicker();
   }
 
-  if (isPinning) {
-    return (
-      <PinPicker
-        title="Where is your shop?"
-        initialPoint={pin && { lat: pin.lat, lng: pin.lng }}
-        onConfirm={applyPin}
-        onBack={() => setIsPinning(false)}
-      />
-    );
-  }
+  if (pinField.isPicking) return <PinPicker title="Where is your shop?" {...pinField.pickerProps} />;
 
   return (
     <ApplicationForm
@@ -71,15 +54,7 @@ function VendorForm({ rejectedApplication }) {
       <SectionTitle>Your shop</SectionTitle>
       <FormField control={control} name="name" label="Shop name" autoCapitalize="words" />
       <ChoiceField control={control} name="category" label="Kind of shop" appearances={CATEGORY_APPEARANCE} />
-      <CardList>
-        <ListRow
-          icon="map-marker-outline"
-          tone={pinError ? "danger" : "primary"}
-          title={pin?.area ?? "Place your shop on the map"}
-          subtitle={pinError?.message ?? (pin ? "Move the pin" : "Riders pick up from this spot.")}
-          onPress={() => setIsPinning(true)}
-        />
-      </CardList>
+      <PinRow pinField={pinField} placeholder={PIN_PLACEHOLDER} />
       <FormField control={control} name="addressLine" label="Shop address" autoComplete="street-address" />
       <FormField control={control} name="phone" label="Shop phone number" inputMode="tel" autoComplete="tel" />
       <SectionTitle>Registration</SectionTitle>

@@ -9,7 +9,7 @@ function describeAction(action) {
   return action[0].toUpperCase() + action.slice(1).replaceAll("_", " ");
 }
 
-/** The support actions on `route.params.orderId` or `route.params.partnerId`. */
+/** The support actions on the order, partner or ticket `route.params.id`. */
 export function AuditLogScreen({ route }) {
   const entries = useAuditLog(route.params);
   return (

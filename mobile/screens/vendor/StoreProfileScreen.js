@@ -7,7 +7,7 @@ import { PhotoField } from "../../components/vendor/PhotoField.js";
 import { useDiscardGuard } from "../../hooks/shared/useDiscardGuard.js";
 import { useSaveStoreProfile, useVendorStore } from "../../hooks/vendor/useVendorStore.js";
 
-export function StoreProfileScreen() {
+export function StoreProfileScreen({ navigation }) {
   const { name, phone, prepMinutes, logoId, category, addressLine } = useVendorStore().data;
   const saveProfile = useSaveStoreProfile();
   // Also true during the logo's upload, which a save would otherwise lose.
@@ -39,7 +39,12 @@ export function StoreProfileScreen() {
           hint="Customers don't see this number."
         />
         <CardList>
-          <ListRow icon="map-marker-outline" title={addressLine} subtitle="Riders collect your orders here." />
+          <ListRow
+            icon="map-marker-outline"
+            title={addressLine}
+            subtitle="Riders collect here. Ask support to change it."
+            onPress={() => navigation.navigate("GetHelp", {})}
+          />
         </CardList>
       </ScrollContent>
     </Screen>

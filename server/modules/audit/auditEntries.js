@@ -11,7 +11,7 @@ export async function addAuditEntry({ database, clock }, entry) {
     .execute();
 }
 
-/** Lists a page of the entries about `subject`, which is `{ orderId }` or `{ partnerId }`, newest first. */
+/** Lists a page of the entries about `subject`, which is `{ orderId }`, `{ partnerId }` or `{ ticketId }`, newest first. */
 export function listAuditEntries({ database }, { subject, cursor }) {
   const entries = database
     .selectFrom("auditEntries")

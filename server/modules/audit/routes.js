@@ -2,7 +2,7 @@ import * as z from "zod";
 import { createPageSchema, idParamsSchema, pageQuerySchema } from "../../http/schemas.js";
 import { listAuditEntries } from "./auditEntries.js";
 
-const SUBJECT_COLUMNS = { orders: "orderId", partners: "partnerId" };
+const SUBJECT_COLUMNS = { orders: "orderId", partners: "partnerId", tickets: "ticketId" };
 
 const auditEntrySchema = z.object({
   id: z.int(),

@@ -1,8 +1,9 @@
-import { bankAccountChangeSchema, partnerTransferSchema, reasonSchema } from "@kawo/domain";
+import { bankAccountChangeSchema, partnerTransferSchema, reasonSchema, vendorAddressChangeSchema } from "@kawo/domain";
 import { runInTransaction } from "../../database/runInTransaction.js";
 import { createIdempotentRoute } from "../../http/createIdempotentRoute.js";
 import { idempotencyHeadersSchema, idParamsSchema, noContentResponse } from "../../http/schemas.js";
 import { changeBankAccount } from "./changeBankAccount.js";
+import { changeVendorAddress } from "./changeVendorAddress.js";
 import { recordPayout, recordRemittance } from "./recordTransfer.js";
 import { approveApplication, rejectApplication } from "./reviewApplication.js";
 import { reinstatePartner, suspendPartner } from "./suspendPartner.js";
@@ -13,6 +14,7 @@ const CHANGE_ROUTES = [
   { path: "suspend", run: suspendPartner, summary: "Suspend a vendor or rider", body: reasonSchema },
   { path: "reinstate", run: reinstatePartner, summary: "Lift a suspension", body: reasonSchema },
   { path: "bank-account", run: changeBankAccount, summary: "Change the bank account", body: bankAccountChangeSchema },
+  { path: "address", run: changeVendorAddress, summary: "Change a vendor's address", body: vendorAddressChangeSchema },
 ];
 
 const TRANSFER_ROUTES = [

@@ -1,9 +1,9 @@
 import { sql } from "kysely";
 import { getUser } from "../accounts/userQueries.js";
-import { canChangeBankAccount } from "./changeBankAccount.js";
+import { canChangeAddress } from "./changeVendorAddress.js";
 import { getPartnerBalance } from "./getPartnerBalance.js";
 import { getPayoutLimitKobo } from "./getPayoutLimit.js";
-import { getPartner, isOwnPartner } from "./partnerRows.js";
+import { getPartner, isApprovedPartner, isOwnPartner } from "./partnerRows.js";
 import { listPartnerTransitions } from "./transitionPartner.js";
 
 const MIN_NAME_SIMILARITY = 0.6;
@@ -28,7 +28,8 @@ function listSimilarVendors({ database }, vendor) {
 
 async function listAllowedActions(context, partner, { payableKobo, cashHeldKobo }) {
   const actions = listPartnerTransitions(partner.status);
-  if (canChangeBankAccount(partner)) actions.push("changeBankAccount");
+  if (isApprovedPartner(partner)) actions.push("changeBankAccount");
+  if (canChangeAddress(partner)) actions.push("changeAddress");
   if ((await getPayoutLimitKobo(context, partner, payableKobo)) > 0) actions.push("recordPayout");
   if (cashHeldKobo > 0) actions.push("recordRemittance");
   return actions;

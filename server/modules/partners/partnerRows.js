@@ -19,6 +19,10 @@ export async function getUserPartners({ database }, userId) {
   return { vendor: findPartner("vendor"), rider: findPartner("rider") };
 }
 
+export function isApprovedPartner({ status }) {
+  return status === "active" || status === "suspended";
+}
+
 export function isOwnPartner(agent, partner) {
   return partner.userId === agent.id || partner.id === agent.vendorId;
 }

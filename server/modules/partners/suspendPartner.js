@@ -1,18 +1,9 @@
-import { notifyUsers } from "../../realtime/notifyUsers.js";
-import { publishAccountChange } from "../accounts/publishAccountChange.js";
-import { listVendorStaffIds } from "../accounts/userQueries.js";
 import { setRiderOffline } from "../dispatch/riderAvailability.js";
 import { openSystemTicket } from "../tickets/openSystemTicket.js";
+import { notifyPartner } from "./notifyPartner.js";
 import { transitionPartner } from "./transitionPartner.js";
 
 const ACCOUNT_NAMES = { vendor: "Your shop", rider: "Your rider account" };
-
-/** Shows `{ title, body }` to an approved rider or to a vendor's staff, and makes their apps refetch. */
-async function notifyPartner(transaction, partner, notification) {
-  const userIds = partner.type === "vendor" ? await listVendorStaffIds(transaction, partner.id) : [partner.userId];
-  publishAccountChange(transaction, userIds);
-  notifyUsers(transaction, userIds, { ...notification, role: partner.type });
-}
 
 /** An unpaid order is left out: it is cancelled and refunded if its payment arrives. */
 function selectOpenOrders(database, partnerId) {

@@ -1,9 +1,10 @@
 import { addressSchema } from "@kawo/domain";
-import { useState } from "react";
 import { useSchemaForm } from "../../../components/forms/index.js";
 import { Header, Screen, ScrollContent } from "../../../components/layout/index.js";
 import { PinPicker } from "../../../components/map/PinPicker.js";
-import { Button, CardList, IconButton, ListRow } from "../../../components/ui/index.js";
+import { PinRow } from "../../../components/map/PinRow.js";
+import { usePinField } from "../../../components/map/usePinField.js";
+import { Button, IconButton } from "../../../components/ui/index.js";
 import { useConfirmAddressDeletion, useSaveAddress } from "../../../hooks/customer/useAddresses.js";
 import { useDiscardGuard } from "../../../hooks/shared/useDiscardGuard.js";
 import { AddressFields } from "./components/AddressFields.js";
@@ -15,36 +16,14 @@ export function AddressEditorScreen({ route }) {
   const savedAddress = route.params?.address;
   const saveAddress = useSaveAddress(savedAddress?.id);
   const confirmAddressDeletion = useConfirmAddressDeletion();
-  const { control, handleSubmit, getValues, setValue, formState } = useSchemaForm(
-    addressSchema,
-    savedAddress ?? NEW_ADDRESS,
-  );
+  const form = useSchemaForm(addressSchema, savedAddress ?? NEW_ADDRESS);
+  const { control, handleSubmit, formState } = form;
+  const pinField = usePinField({ form, lineField: "line", initialPin: savedAddress, startsPicking: !savedAddress });
   const closeScreen = useDiscardGuard(formState.isDirty);
-  const [pin, setPin] = useState(savedAddress);
-  const [isPinning, setIsPinning] = useState(!savedAddress);
   const title = savedAddress ? "Edit address" : "New address";
 
-  function applyPin(newPin) {
-    setValue("lat", newPin.lat, { shouldDirty: true });
-    setValue("lng", newPin.lng, { shouldDirty: true });
-    if (getValues("line") === "") setValue("line", newPin.line);
-    setPin(newPin);
-    setIsPinning(false);
-  }
+  if (pinField.isPicking) return <PinPicker title={title} {...pinField.pickerProps} />;
 
-  if (isPinning) {
-    const initialPoint = pin && { lat: pin.lat, lng: pin.lng };
-    return (
-      <PinPicker
-        title={title}
-        initialPoint={initialPoint}
-        onConfirm={applyPin}
-        onBack={pin && (() => setIsPinning(false))}
-      />
-    );
-  }
-
-  const pinError = formState.errors.lat ?? formState.errors.lng;
   const submitAddress = handleSubmit((address) => saveAddress.mutate(address, { onSuccess: closeScreen }));
   const deleteButton = savedAddress && (
     <IconButton
@@ -62,15 +41,7 @@ export function AddressEditorScreen({ route }) {
       footer={<Button label="Save address" requiresNetwork isPending={saveAddress.isPending} onPress={submitAddress} />}
     >
       <ScrollContent>
-        <CardList>
-          <ListRow
-            icon="map-marker-outline"
-            tone={pinError ? "danger" : "primary"}
-            title={pin.area}
-            subtitle={pinError?.message ?? "Move the pin"}
-            onPress={() => setIsPinning(true)}
-          />
-        </CardList>
+        <PinRow pinField={pinField} />
         <AddressFields control={control} />
       </ScrollContent>
     </Screen>

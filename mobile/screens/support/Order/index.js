@@ -30,7 +30,7 @@ export function SupportOrderScreen({ route, navigation }) {
           icon="history"
           tone="dark"
           label="Audit log"
-          onPress={() => navigation.navigate("AuditLog", { orderId })}
+          onPress={() => navigation.navigate("AuditLog", { collection: "orders", id: orderId })}
         />
       }
     />

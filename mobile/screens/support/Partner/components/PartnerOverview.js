@@ -25,8 +25,17 @@ export function PartnerOverview({ partner, onAction }) {
           icon="clipboard-text-outline"
           tone="control"
           title="Audit log"
-          onPress={() => navigation.navigate("AuditLog", { partnerId: partner.id })}
+          onPress={() => navigation.navigate("AuditLog", { collection: "partners", id: partner.id })}
         />
+        {partner.allowedActions.includes("changeAddress") && (
+          <ListRow
+            icon="map-marker-outline"
+            tone="control"
+            title="Change address"
+            requiresNetwork
+            onPress={() => navigation.navigate("VendorAddress", { vendor: partner })}
+          />
+        )}
         {actionRows.map(({ action, ...row }) => (
           <ListRow key={action} {...row} requiresNetwork onPress={() => onAction(action)} />
         ))}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { Header } from "../../../../components/layout/index.js";
 import { formatContact } from "../../../../components/support/formatContact.js";
-import { Column, Icon, Text, Touchable } from "../../../../components/ui/index.js";
+import { Column, Icon, IconButton, Row, Text, Touchable } from "../../../../components/ui/index.js";
 import { ORDER_STATUS_BADGES, ROLE_APPEARANCE } from "../../../../constants/labels.js";
 import { colors, radii, sizes, spacing } from "../../../../constants/theme.js";
 import { joinDetails } from "../../../../utils/format.js";
@@ -10,7 +10,7 @@ import { ResolveButton } from "./ResolveButton.js";
 
 export function TicketHeader({ ticket }) {
   const navigation = useNavigation();
-  const { orderId, userId, userName, userPhone } = ticket;
+  const { orderId, userName, userPhone } = ticket;
   const roleLabel = ticket.userVendorName ?? ROLE_APPEARANCE[ticket.role].label;
 
   return (
@@ -19,25 +19,41 @@ export function TicketHeader({ ticket }) {
       subtitle={formatContact(roleLabel, userPhone)}
       trailing={<ResolveButton ticket={ticket} />}
     >
-      {orderId && (
+      {orderId ? (
         <HeaderLink
           label={joinDetails(`Order #${ticket.orderNumber}`, ORDER_STATUS_BADGES[ticket.orderStatus].label)}
           onPress={() => navigation.navigate("Order", { orderId }, { pop: true })}
         />
-      )}
-      {!orderId && ticket.role === "customer" && (
-        <HeaderLink
-          label="Order history"
-          onPress={() => navigation.navigate("CustomerOrders", { customerId: userId, customerName: userName })}
-        />
-      )}
-      {!orderId && ticket.partnerId && (
-        <HeaderLink
-          label="Balance and details"
-          onPress={() => navigation.navigate("Partner", { partnerId: ticket.partnerId })}
-        />
+      ) : (
+        <GeneralTicketLinks ticket={ticket} />
       )}
     </Header>
+  );
+}
+
+/** The links of a ticket that has no order. One that has an order shares that order's audit log. */
+function GeneralTicketLinks({ ticket: { id, role, userId, userName, partnerId } }) {
+  const navigation = useNavigation();
+  return (
+    <Row>
+      <Column grow gap="md">
+        {role === "customer" && (
+          <HeaderLink
+            label="Order history"
+            onPress={() => navigation.navigate("CustomerOrders", { customerId: userId, customerName: userName })}
+          />
+        )}
+        {partnerId && (
+          <HeaderLink label="Partner details" onPress={() => navigation.navigate("Partner", { partnerId })} />
+        )}
+      </Column>
+      <IconButton
+        icon="history"
+        tone="dark"
+        label="Audit log"
+        onPress={() => navigation.navigate("AuditLog", { collection: "tickets", id })}
+      />
+    </Row>
   );
 }
 
