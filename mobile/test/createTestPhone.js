@@ -63,7 +63,8 @@ export async function createTestPhone({ records, notificationPermission } = {}) 
 
   await renderAsync(<App services={services} />);
   await press("button", "Continue with Google");
-  await screen.findByRole("tab", { name: "Account", includeHiddenElements: true });
+  // A rider's job covers the tab bar, and findByRole matches no name inside a hidden element.
+  await screen.findByText("Account", { includeHiddenElements: true });
 
   return {
     api,
