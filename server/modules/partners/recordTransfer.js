@@ -33,8 +33,8 @@ export async function recordPayout(transaction, transfer) {
   const limitKobo = await getPayoutLimitKobo(transaction, partner, payableKobo);
   if (amountKobo > limitKobo) throw createAmountError(payableKobo, "that Kawo owes");
 
-  const unpaidKobo = Math.max(balanceKobo - amountKobo, 0);
-  const keptKobo = Math.min(cashHeldKobo, unpaidKobo);
+  // A payout above a rider's earnings makes this negative, so the excess counts as cash that they can pay in.
+  const keptKobo = partner.type === "rider" ? Math.min(cashHeldKobo, balanceKobo - amountKobo) : 0;
   const entries = [
     { account: `${partner.type}_payable`, partnerId, amountKobo: amountKobo + keptKobo },
     { account: "rider_cash", partnerId, amountKobo: -keptKobo },

@@ -67,6 +67,13 @@ test("a payout sent before a new cash job leaves that job's cash held", async ({
   expect(await rider.get("/rider/earnings")).toMatchObject({ balanceKobo: 0, cashHeldKobo: 4_000_00 });
 });
 
+test("a payout recorded after the rider settled counts as cash held", async ({ server, agent, rider }) => {
+  await addCashHeld(server, rider, 4_000_00);
+  await sendTransfer(agent, rider, { path: "remittances", amountKobo: 1_000_00 });
+  await sendTransfer(agent, rider, { amountKobo: 3_000_00, bankReference: "NIP-0002" });
+  expect(await rider.get("/rider/earnings")).toMatchObject({ balanceKobo: 0, cashHeldKobo: 3_000_00 });
+});
+
 test("recordPayout stays allowed after a cash job makes the net amount negative", async ({ server, agent, rider }) => {
   await addCashHeld(server, rider, 4_000_00);
   expect((await agent.get(`/support/partners/${rider.id}`)).allowedActions).toContain("recordPayout");
