@@ -120,14 +120,15 @@ export function createMerchantAccount({ publishWebhook, refundDelayMs }) {
   async function reportDispute(transactionReference, options) {
     const transaction = getTransaction(transactionReference);
     const { resolution = null, amount = transaction.amount } = options;
-    transaction.disputeId ??= nextId++;
+    const createdAt = new Date().toISOString();
+    transaction.dispute ??= { id: nextId++, createdAt };
+    Object.assign(transaction.dispute, { resolution, amount });
     if (resolution?.endsWith("-accepted")) {
-      const reference = `dispute-${transaction.disputeId}`;
-      const createdAt = new Date().toISOString();
+      const reference = `dispute-${transaction.dispute.id}`;
       refunds.set(reference, { id: nextId++, reference, transactionReference, amount, status: "processed", createdAt });
       updateReversalStatus(transaction);
     }
-    await publishWebhook(createDisputeWebhook({ id: transaction.disputeId, resolution, amount }, transaction));
+    await publishWebhook(createDisputeWebhook(transaction));
   }
 
   function getBalanceKobo() {

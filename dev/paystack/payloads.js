@@ -130,25 +130,47 @@ export function serializeRefund(refund, transaction) {
   };
 }
 
+export function serializeDispute(transaction) {
+  const { id, resolution, amount, createdAt } = transaction.dispute;
+  return {
+    id,
+    status: resolution ? "resolved" : "awaiting-merchant-feedback",
+    resolution,
+    refund_amount: amount,
+    currency: transaction.currency,
+    domain: transaction.domain,
+    category: "chargeback",
+    transaction: {
+      ...serializeTransaction(transaction),
+      authorization: { ...CARD_AUTHORIZATION, receiver_bank: null, receiver_bank_account_number: null },
+      metadata: { custom_fields: [] },
+      plan: {},
+    },
+    customer: { ...serializeCustomer(transaction), metadata: {} },
+    bin: CARD_AUTHORIZATION.bin,
+    last4: CARD_AUTHORIZATION.last4,
+    history: [],
+    messages: [],
+    createdAt,
+    updatedAt: createdAt,
+    attachments: null,
+    dueAt: null,
+    evidence: null,
+    note: null,
+    resolvedAt: null,
+    transaction_reference: null,
+  };
+}
+
 /** Omits `requested_amount`, as Paystack's webhooks may. */
 export function createChargeWebhook(transaction) {
   const { requested_amount, ...data } = serializeTransaction(transaction);
   return { event: "charge.success", data };
 }
 
-export function createDisputeWebhook({ id, resolution, amount }, transaction) {
-  return {
-    event: resolution ? "charge.dispute.resolve" : "charge.dispute.create",
-    data: {
-      id,
-      status: resolution ? "resolved" : "awaiting-merchant-feedback",
-      resolution,
-      refund_amount: amount,
-      currency: transaction.currency,
-      domain: transaction.domain,
-      transaction: serializeTransaction(transaction),
-    },
-  };
+export function createDisputeWebhook(transaction) {
+  const event = transaction.dispute.resolution ? "charge.dispute.resolve" : "charge.dispute.create";
+  return { event, data: serializeDispute(transaction) };
 }
 
 /** Like Paystack's, the event identifies the transaction but not the refund, and `amount` is a string. */

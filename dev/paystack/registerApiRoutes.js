@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { ApiError } from "./ApiError.js";
-import { serializeCreatedRefund, serializeRefund, serializeTransaction } from "./payloads.js";
+import { serializeCreatedRefund, serializeDispute, serializeRefund, serializeTransaction } from "./payloads.js";
 
 const MIN_CHARGE_KOBO = 50_00;
 const PAGE_SIZE = 50;
@@ -88,5 +88,11 @@ export async function registerApiRoutes(app, { account, failureInjector, secretK
     const refund = account.listRefunds().find(({ id }) => String(id) === request.params.id);
     if (!refund) throw new ApiError(404, "not_found", "Refund not found");
     return { status: true, message: "Refund retrieved", data: toRefundPayload(refund) };
+  });
+
+  app.get("/dispute/:id", async (request) => {
+    const transaction = account.listTransactions().find(({ dispute }) => String(dispute?.id) === request.params.id);
+    if (!transaction) throw new ApiError(404, "not_found", "Dispute not found");
+    return { status: true, message: "Dispute retrieved", data: serializeDispute(transaction) };
   });
 }

@@ -10,6 +10,7 @@ import { expireLoyaltyPoints } from "../modules/loyalty/expireLoyaltyPoints.js";
 import { cancelRiderlessOrders, rejectUnacceptedOrders } from "../modules/orders/expireOrders.js";
 import { reportStalledOrders } from "../modules/orders/reportStalledOrders.js";
 import { cancelUnpaidOrders } from "../modules/payments/cancelUnpaidOrders.js";
+import { verifyOpenDisputes } from "../modules/payments/openDisputes.js";
 import { verifyDueAttempts } from "../modules/payments/verifyPayments.js";
 import { verifyDueRefunds } from "../modules/payments/verifyRefunds.js";
 import { deleteUnusedPhotos } from "../modules/photos/deleteUnusedPhotos.js";
@@ -22,6 +23,7 @@ export const PERIODIC_TASKS = [
   { run: refreshRiderPresence, intervalMs: PRESENCE_REFRESH_INTERVAL_MS },
   { run: verifyDueAttempts, intervalMs: 5 * SECOND_MS },
   { run: verifyDueRefunds, intervalMs: MINUTE_MS },
+  { run: verifyOpenDisputes, intervalMs: HOUR_MS },
   { run: cancelUnpaidOrders, intervalMs: SECOND_MS },
   { run: rejectUnacceptedOrders, intervalMs: SECOND_MS },
   { run: reportStalledOrders, intervalMs: 10 * SECOND_MS },

@@ -11,6 +11,8 @@ CREATE TABLE payment_attempts (
   authorization_url text,
   -- Allowlisted fields of Paystack's result. Never card or customer data.
   raw_result jsonb,
+  -- What the customer's bank took back and no refund accounts for. It settles a refund that fails later.
+  unapplied_chargeback_kobo bigint NOT NULL DEFAULT 0 CHECK (unapplied_chargeback_kobo >= 0),
   verify_at timestamptz,
   created_at timestamptz NOT NULL
 );

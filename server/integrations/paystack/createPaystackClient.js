@@ -1,7 +1,14 @@
 import { createHmac, timingSafeEqual } from "node:crypto";
 import { parseJson } from "./parseJson.js";
 import { PaystackError } from "./PaystackError.js";
-import { checkoutSchema, createChargeSchema, createWebhookSchema, refundListSchema, refundSchema } from "./schemas.js";
+import {
+  checkoutSchema,
+  createChargeSchema,
+  createWebhookSchema,
+  disputeSchema,
+  refundListSchema,
+  refundSchema,
+} from "./schemas.js";
 import { sendRequest } from "./sendRequest.js";
 
 const CURRENCY = "NGN";
@@ -87,6 +94,11 @@ export function createPaystackClient({ baseUrl, secretKey, timeoutMs = DEFAULT_T
     return sendRequest(connection, { method: "GET", path, dataSchema: refundSchema });
   }
 
+  function getDispute(id) {
+    const path = `/dispute/${encodeURIComponent(id)}`;
+    return sendRequest(connection, { method: "GET", path, dataSchema: disputeSchema });
+  }
+
   /** Returns the event, or null unless `signatureHeader` (x-paystack-signature) is the signature of `rawBody`. */
   function parseWebhook(rawBody, signatureHeader) {
     if (!rawBody || typeof signatureHeader !== "string") return null;
@@ -96,5 +108,5 @@ export function createPaystackClient({ baseUrl, secretKey, timeoutMs = DEFAULT_T
     return webhookSchema.parse(parseJson(rawBody.toString()));
   }
 
-  return { initializeTransaction, verifyTransaction, ensureRefund, getRefund, parseWebhook };
+  return { initializeTransaction, verifyTransaction, ensureRefund, getRefund, getDispute, parseWebhook };
 }

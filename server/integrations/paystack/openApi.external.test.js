@@ -104,6 +104,15 @@ describe("GET /transaction/verify/{reference}", () => {
   });
 });
 
+test("the GET /dispute/{id} reply matches its schema", async () => {
+  await paystack.completeCheckout("attempt-1", "success");
+  await paystack.reportDispute("attempt-1", { resolution: "merchant-accepted" });
+
+  await client.getDispute(paystack.listTransactions()[0].dispute.id);
+
+  expect(findSchemaErrors(openApi.paths["/dispute/{id}"].get.responses[200], lastReplyBody)).toEqual([]);
+});
+
 describe("refunds", () => {
   let refund;
 

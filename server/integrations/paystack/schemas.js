@@ -45,7 +45,7 @@ export function createChargeSchema(expectedDomain) {
 
 const DISPUTE_STATUSES = { "merchant-accepted": "accepted", "auto-accepted": "accepted", declined: "declined" };
 
-const disputeSchema = z
+export const disputeSchema = z
   .object({
     id: idSchema,
     resolution: z.string().nullish(),

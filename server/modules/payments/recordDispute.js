@@ -1,56 +1,66 @@
 import { runInTransaction } from "../../database/runInTransaction.js";
+import { enqueueJob, SUBMIT_REFUND_QUEUE } from "../../jobs/createJobQueue.js";
 import { postEntries } from "../ledger/postEntries.js";
 import { publishOrderChange } from "../orders/publishOrderChange.js";
 import { openSystemTicket } from "../tickets/openSystemTicket.js";
 import { refundOrder } from "./createRefund.js";
 import { lockAttempt } from "./lockAttempt.js";
-import { settleRefundByChargeback } from "./settleRefund.js";
+import {
+  addUnappliedChargeback,
+  getUnappliedChargebackKobo,
+  settleRefundByChargeback,
+} from "./settleRefundByChargeback.js";
 
 const POSTED_ATTEMPT_STATUSES = ["paid", "surplus"];
 
 // A bank can overrule a declined dispute.
 const EARLIER_STATUSES = { open: [], declined: ["open"], accepted: ["open", "declined"] };
 
-/** Settles the attempt's failed refunds that `amountKobo` covers, and returns what is left of it. */
-async function settleFailedRefunds(transaction, attempt, amountKobo) {
-  const failedRefunds = await transaction.database
+function listRefunds({ database }, filter) {
+  return database
     .selectFrom("refunds")
     .selectAll()
-    .where("paymentAttemptId", "=", attempt.id)
-    .where("status", "=", "failed")
-    .orderBy("amountKobo", "desc")
+    .where((eb) => eb.and(filter))
     .execute();
-
-  let remainingKobo = amountKobo;
-  for (const refund of failedRefunds) {
-    if (refund.amountKobo > remainingKobo) continue;
-    await settleRefundByChargeback(transaction, refund);
-    remainingKobo -= refund.amountKobo;
-  }
-  return remainingKobo;
 }
 
-/** Counts what the bank took back as a refund, so that it is not paid again. Anything beyond the payment is a loss. */
+/**
+ * Posts what the bank took back as a loss. It then settles the failed refunds, and the rest counts as a new refund,
+ * so that none of it is paid again.
+ */
 async function recordChargeback(transaction, { order, attempt }, amountKobo) {
-  const remainingKobo = await settleFailedRefunds(transaction, attempt, amountKobo);
-  const refundableKobo = attempt.status === "paid" ? order.paidKobo - order.refundedKobo : 0;
-  const refundKobo = Math.min(remainingKobo, refundableKobo);
-  const bearer = order.settlementStatus === "settled" ? "platform" : null;
-  const refund = await refundOrder(transaction, order, { cause: "chargeback", amountKobo: refundKobo, bearer });
-  if (refund) await settleRefundByChargeback(transaction, refund);
-
-  const excessKobo = remainingKobo - refundKobo;
+  await addUnappliedChargeback(transaction, attempt.id, amountKobo);
   await postEntries(transaction, {
     kind: "refund",
     orderId: order.id,
     entries: [
-      { account: "platform_losses", amountKobo: excessKobo },
-      { account: "paystack", amountKobo: -excessKobo },
+      { account: "platform_losses", amountKobo },
+      { account: "paystack", amountKobo: -amountKobo },
     ],
   });
+
+  for (const refund of await listRefunds(transaction, { paymentAttemptId: attempt.id, status: "failed" })) {
+    await settleRefundByChargeback(transaction, refund);
+  }
+  if (attempt.status !== "paid") return;
+
+  const unappliedKobo = await getUnappliedChargebackKobo(transaction, attempt.id);
+  const refund = await refundOrder(transaction, order, {
+    cause: "chargeback",
+    amountKobo: Math.min(unappliedKobo, order.paidKobo - order.refundedKobo),
+    bearer: order.settlementStatus === "settled" ? "platform" : null,
+  });
+  if (refund) await settleRefundByChargeback(transaction, refund);
 }
 
-/** Applies a dispute from a signed webhook. Repeated and out-of-order reports are harmless. */
+/** `submitRefund` skips these while a dispute is open. One that a chargeback covers now fails, and that settles it. */
+async function enqueueHeldRefunds(transaction, orderId) {
+  for (const refund of await listRefunds(transaction, { orderId, status: "queued" })) {
+    await enqueueJob(transaction, SUBMIT_REFUND_QUEUE, { refundId: refund.id });
+  }
+}
+
+/** Applies a dispute from a signed webhook or a fetch. Repeated and out-of-order reports are harmless. */
 export function recordDispute(context, { id, transactionReference, status, amountKobo }) {
   return runInTransaction(context, async (transaction) => {
     const { database, clock } = transaction;
@@ -69,11 +79,12 @@ export function recordDispute(context, { id, transactionReference, status, amoun
     if (status === "accepted" && POSTED_ATTEMPT_STATUSES.includes(attempt.status)) {
       await recordChargeback(transaction, payment, amountKobo);
     }
+    if (status !== "open") await enqueueHeldRefunds(transaction, order.id);
     await publishOrderChange(transaction, order);
     if (knownDispute) return;
     await openSystemTicket(transaction, order, {
       subject: "Payment disputed at the bank",
-      body: `Your bank has disputed the payment for order #${order.number}. Any refund for it now goes through your bank.`,
+      body: `Your bank has disputed the payment for order #${order.number}. Any refund waits until that is resolved.`,
     });
   });
 }

@@ -9,6 +9,15 @@ function reportDispute({ fakePaystack }, resolution, amount) {
   return fakePaystack.reportDispute(reference, { resolution, amount });
 }
 
+/** Returns the fixture of a paid order that was cancelled during an open dispute. */
+async function cancelDisputedOrder(server) {
+  const fixture = await createSupportFixture(server, { stage: "placed" });
+  await reportDispute(server);
+  await fixture.customer.post(`/orders/${fixture.order.id}/cancel`);
+  await server.runQueuedJobs();
+  return fixture;
+}
+
 test("a dispute opens a ticket", async ({ server }) => {
   await createSupportFixture(server);
   await reportDispute(server);
@@ -64,6 +73,42 @@ test("a chargeback settles a failed refund", async ({ server }) => {
   await createBlockedRefund(server);
   await reportDispute(server, "auto-accepted");
   expect(await getLedgerBalances(server)).toEqual({ paystack: -178_94, gateway_fees: 178_94 });
+});
+
+test("a chargeback settles a refund that fails afterwards", async ({ server }) => {
+  await createBlockedRefund(server, "needs-attention");
+  const [refund] = server.fakePaystack.listRefunds();
+  await reportDispute(server, "auto-accepted");
+  await server.fakePaystack.settleRefund(refund.reference, "failed");
+  expect(await getLedgerBalances(server)).toEqual({ paystack: -178_94, gateway_fees: 178_94 });
+});
+
+test("a partial chargeback leaves only the rest of a failed refund owed", async ({ server }) => {
+  const fixture = await createBlockedRefund(server);
+  await reportDispute(server, "merchant-accepted", 4_250_00);
+  const { refunds } = await getSupportOrder(fixture);
+  expect(refunds.filter(({ status }) => status === "failed")).toMatchObject([{ amountKobo: 1_012_50 }]);
+});
+
+test("a cancellation's refund is not sent while a dispute is open", async ({ server }) => {
+  await cancelDisputedOrder(server);
+  expect(server.fakePaystack.listRefunds()).toEqual([]);
+});
+
+test.for(["declined", "auto-accepted"])("a held refund is paid once after %s", async (resolution, { server }) => {
+  await cancelDisputedOrder(server);
+  await reportDispute(server, resolution);
+  await server.runQueuedJobs();
+  expect(await getLedgerBalances(server)).toEqual({ paystack: -178_94, gateway_fees: 178_94 });
+});
+
+test("the periodic verify finds a resolution that sent no webhook", async ({ server }) => {
+  const fixture = await createSupportFixture(server);
+  await reportDispute(server);
+  server.fakePaystack.holdWebhooks();
+  await reportDispute(server, "auto-accepted");
+  await server.advanceClock({ hours: 1 });
+  expect((await getOrder(fixture)).paymentStatus).toBe("refunded");
 });
 
 test("a chargeback of money that was already refunded is a platform loss", async ({ server }) => {

@@ -7,6 +7,7 @@ import { SYSTEM_ACTOR } from "../orders/actors.js";
 import { lockOrder } from "../orders/orderRows.js";
 import { publishOrderChange } from "../orders/publishOrderChange.js";
 import { openSystemTicket } from "../tickets/openSystemTicket.js";
+import { settleRefundByChargeback } from "./settleRefundByChargeback.js";
 
 const VERIFY_INTERVAL_HOURS = 6;
 const FINAL_STATUSES = ["processed", "failed"];
@@ -44,12 +45,6 @@ export async function settleRefundByBank(transaction, refund, bankReference) {
   await postRefundTransfer(transaction, { ...refund, account: "bank", bankReference });
 }
 
-/** Records that the customer's bank took a refund's money back from Paystack. The order is locked. */
-export async function settleRefundByChargeback(transaction, refund) {
-  await updateRefund(transaction, refund, { status: "processed" });
-  await postRefundTransfer(transaction, { ...refund, account: "paystack" });
-}
-
 /** Paystack deducts a refund from the balance when it accepts it, and puts it back if it fails. */
 async function postPaystackBalanceChange(transaction, { orderId, amountKobo, status: previousStatus }, status) {
   const wasDeducted = previousStatus !== "queued";
@@ -77,12 +72,13 @@ export function recordPaystackRefund(context, { orderId, reference }, paystackRe
     if (status === refund.status) return;
 
     await postPaystackBalanceChange(transaction, refund, status);
+    const owedKobo = status === "failed" ? await settleRefundByChargeback(transaction, refund) : refund.amountKobo;
     await publishOrderChange(transaction, order);
     const ticket = TICKETS[status];
-    if (!ticket) return;
+    if (!ticket || owedKobo === 0) return;
     await openSystemTicket(transaction, order, {
       subject: ticket.subject,
-      body: `Your ${formatNaira(refund.amountKobo)} refund for order #${order.number} ${ticket.problem}.`,
+      body: `Your ${formatNaira(owedKobo)} refund for order #${order.number} ${ticket.problem}.`,
     });
   });
 }

@@ -1,4 +1,5 @@
 import { PaystackError } from "../../integrations/paystack/PaystackError.js";
+import { selectOpenDisputes } from "./openDisputes.js";
 import { recordPaystackRefund } from "./settleRefund.js";
 
 async function requestRefund({ paystack, logger }, refund) {
@@ -11,7 +12,10 @@ async function requestRefund({ paystack, logger }, refund) {
   }
 }
 
-/** The job that sends a queued refund to Paystack. A thrown error retries it with the same reference. */
+/**
+ * The job that sends a queued refund to Paystack. A thrown error retries it with the same reference.
+ * A disputed order's refund stays queued, and the dispute's resolution enqueues it again.
+ */
 export async function submitRefund(context, { refundId }) {
   const refund = await context.database
     .selectFrom("refunds")
@@ -20,6 +24,7 @@ export async function submitRefund(context, { refundId }) {
     .select("paymentAttempts.reference as transactionReference")
     .where("refunds.id", "=", refundId)
     .where("refunds.status", "=", "queued")
+    .where((eb) => eb.not(eb.exists(selectOpenDisputes(eb).whereRef("disputes.orderId", "=", "refunds.orderId"))))
     .executeTakeFirst();
   if (refund) await recordPaystackRefund(context, refund, await requestRefund(context, refund));
 }

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import { getOrder } from "../../orders/orderQueries.js";
 import { createLateReasonExpression } from "../../orders/stallRules.js";
+import { selectOpenDisputes } from "../../payments/openDisputes.js";
 import { isOrderParty } from "../conflictOfInterest.js";
 import { getVoucherLimitKobo } from "../goodwillVouchers.js";
 import { selectSupportTickets } from "../tickets/ticketQueries.js";
@@ -21,10 +22,6 @@ function selectVendorRefundLimit(eb) {
     .where("account", "=", "vendor_payable");
 }
 
-function selectOpenDisputes(eb) {
-  return eb.selectFrom("disputes").whereRef("orderId", "=", "orders.id").where("disputes.status", "=", "open");
-}
-
 function getSupportFields({ database, clock }, orderId) {
   return database
     .selectFrom("orders")
@@ -33,7 +30,7 @@ function getSupportFields({ database, clock }, orderId) {
       selectParty(eb, "users", "orders.riderId").as("rider"),
       selectParty(eb, "vendors", "orders.vendorId").as("vendor"),
       selectVendorRefundLimit(eb).as("vendorRefundLimitKobo"),
-      eb.exists(selectOpenDisputes(eb)).as("hasOpenDispute"),
+      eb.exists(selectOpenDisputes(eb).whereRef("orderId", "=", "orders.id")).as("hasOpenDispute"),
       createLateReasonExpression(clock.now()).as("lateReason"),
     ])
     .where("id", "=", orderId)

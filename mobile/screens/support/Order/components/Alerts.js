@@ -22,7 +22,7 @@ export function Alerts({ order }) {
           tone="danger"
           icon="bank-outline"
           title="The bank is disputing this payment"
-          message="Answer it in Paystack's dashboard. You can't refund the order until it is resolved."
+          message="Answer it in Paystack's dashboard. Refunds on this order wait until it is resolved."
         />
       )}
       {order.refunds.map((refund) => (
