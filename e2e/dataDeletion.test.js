@@ -23,7 +23,9 @@ test("a user without a phone number requests deletion", async ({ server, openApp
   await tapButton(page, "Not joining? Delete my data");
   await tapButton(page, "Request deletion");
   await answerDialog(page, "Delete my data");
-  await expect(getButton(page, "Withdraw request")).toBeVisible();
+  await getButton(page, "Withdraw request").waitFor();
+  await tapButton(page, "Back");
+  await expect(getButton(page, "See your deletion request")).toBeVisible();
 });
 
 test("a user withdraws their request", async ({ server, openApp }) => {
