@@ -20,6 +20,13 @@ async function openConversation(page) {
   await getText(page, "Today").waitFor();
 }
 
+async function openNewQuestion(page) {
+  await openTab(page, "Account");
+  await tapButton(page, /^Support/);
+  await getText(page, "No conversations yet").waitFor();
+  await tapButton(page, "Ask a question");
+}
+
 async function sendMessage(page, body) {
   await getField(page, "Message").fill(body);
   await tapButton(page, "Send");
@@ -117,19 +124,34 @@ test("an unsent message can be retried after a restart", async ({ server, openAp
   await expect.poll(() => listRows(server, "messages")).toContainEqual(expect.objectContaining({ body: "Any news?" }));
 });
 
-test("an unsent first message is kept after leaving its screen", async ({ server, openApp }) => {
+test("an unsent first message can be retried from the Support list", async ({ server, openApp }) => {
   const page = await openApp(await createCustomer(server));
-  await openTab(page, "Account");
-  await tapButton(page, /^Support/);
-  await getText(page, "No conversations yet").waitFor();
-  await tapButton(page, "Ask a question");
+  await openNewQuestion(page);
   await page.route("**/tickets", (route) => route.abort(), { times: 1 });
   await sendMessage(page, "Do you deliver to Epe?");
   await getButton(page, "Retry").waitFor();
 
   await tapButton(page, "Back");
+  await tapButton(page, /Do you deliver to Epe\? Not sent$/);
+  await tapButton(page, "Retry");
+  await expect(getText(page, "With our team")).toBeVisible();
+});
+
+test("a conversation reopened during its first send shows the new ticket", async ({ server, openApp }) => {
+  const page = await openApp(await createCustomer(server));
+  await openNewQuestion(page);
+  const heldRoutes = [];
+  await page.route("**/tickets", (route) =>
+    route.request().method() === "POST" ? heldRoutes.push(route) : route.continue(),
+  );
+  await sendMessage(page, "Do you deliver to Epe?");
+  await expect.poll(() => heldRoutes.length).toBe(1);
+
+  await tapButton(page, "Back");
   await tapButton(page, "Ask a question");
-  await expect(getText(page, "Do you deliver to Epe?")).toBeVisible();
+  await getField(page, "Message").waitFor();
+  await heldRoutes[0].continue();
+  await expect(getText(page, "With our team")).toBeVisible();
 });
 
 test("a ticket with no order has its own audit log", async ({ server, openApp }) => {

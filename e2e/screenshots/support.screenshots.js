@@ -41,10 +41,20 @@ test("a customer's tickets", async ({ server, openApp }) => {
   await createConversation(server, demo);
   await saveScreenshot(page, "help-tickets");
   await tapButton(page, /^Order #/);
-  await page.route("**/messages", (route) => (route.request().method() === "POST" ? route.abort() : route.continue()));
+  await page.route("**/{messages,tickets}", (route) =>
+    route.request().method() === "POST" ? route.abort() : route.continue(),
+  );
   await getField(page, "Message").fill("Yes, it was sealed.");
   await tapButton(page, "Send");
   await saveScreenshot(page, "help-ticket");
+
+  await tapButton(page, "Back");
+  await tapButton(page, "Ask a question");
+  await getField(page, "Message").fill("Can I pay with USSD?");
+  await tapButton(page, "Send");
+  await getButton(page, "Retry").waitFor();
+  await tapButton(page, "Back");
+  await saveScreenshot(page, "help-tickets-unsent");
 });
 
 test("the ticket queue", async ({ server, openApp }) => {

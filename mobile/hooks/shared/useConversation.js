@@ -1,35 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { nanoid } from "@reduxjs/toolkit";
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 import { invalidatePaths } from "../../api/queryClient.js";
 import { usePagedQuery } from "../../api/useApiQuery.js";
 import { useApi } from "../../context/ApiContext.js";
 import { useDialog } from "../../context/DialogContext.js";
 import { messageAdded, messageRemoved, messageUpdated } from "../../store/outboxSlice.js";
+import { useOutbox, useReceivingTicketParam } from "./useOutbox.js";
 
 const BASE_PATHS = { user: "/tickets", agent: "/support/tickets" };
-
-/** A ticket's first message has no `ticketId`. It belongs to its order's conversation, or to the new question. */
-function belongsToConversation(message, { ticketId, orderId }) {
-  if (message.ticketId) return message.ticketId === ticketId;
-  return message.data.orderId ? message.data.orderId === orderId : !ticketId && !orderId;
-}
-
-/** Returns the conversation's outbox messages that are not in `listedMessages`, and removes those that are. */
-function useOutbox(conversationIds, listedMessages = []) {
-  const dispatch = useDispatch();
-  const outbox = useSelector((state) => state.outbox);
-  const isListed = ({ clientId }) => listedMessages.some((message) => message.clientId === clientId);
-
-  // This also removes a message that was marked as failed when only its response was lost.
-  useEffect(() => {
-    for (const { clientId } of outbox.filter(isListed)) dispatch(messageRemoved(clientId));
-  });
-
-  return outbox.filter((message) => belongsToConversation(message, conversationIds) && !isListed(message));
-}
 
 /**
  * A ticket's messages for a `senderType` of "user" or "agent", with an outbox of those that the server has not listed
@@ -45,12 +25,12 @@ export function useConversation({ senderType, ticketId, newTicket }) {
   const messagesPath = `${basePath}/${ticketId}/messages`;
   const query = usePagedQuery(messagesPath, { enabled: Boolean(ticketId) });
   const outbox = useOutbox({ ticketId, orderId: newTicket?.orderId }, query.data?.rows);
+  useReceivingTicketParam(outbox);
 
   async function submitMessage({ clientId, url, data }) {
     dispatch(messageUpdated({ clientId, status: "sending" }));
     try {
       const response = await api.post(url, data, { headers: { "Idempotency-Key": clientId } });
-      if (response.ticketId !== ticketId) navigation.setParams({ ticketId: response.ticketId });
       dispatch(messageUpdated({ clientId, status: "sent", ticketId: response.ticketId }));
     } catch (error) {
       dispatch(messageUpdated({ clientId, status: "failed", errorMessage: error.message }));

@@ -2,12 +2,28 @@ import { EmptyState, Header, QueryList, Screen } from "../../components/layout/i
 import { TicketCard } from "../../components/tickets/TicketCard.js";
 import { TICKET_STATUS_APPEARANCE } from "../../components/tickets/ticketStatuses.js";
 import { Badge, Button } from "../../components/ui/index.js";
+import { useUnsentFirstMessages } from "../../hooks/shared/useOutbox.js";
 import { useTickets } from "../../hooks/shared/useTickets.js";
 import { formatDayAndTime, joinDetails } from "../../utils/format.js";
 
 /** The user's conversations with support, from all their roles. */
 export function SupportScreen({ navigation }) {
   const query = useTickets();
+  const unsentMessages = useUnsentFirstMessages();
+
+  function renderUnsentMessage({ clientId, status, data }) {
+    return (
+      <TicketCard
+        key={clientId}
+        icon="message-alert-outline"
+        tone="warning"
+        title={data.orderId ? "About an order" : "General question"}
+        preview={data.body}
+        details={status === "failed" ? "Not sent" : "Sending…"}
+        onPress={() => navigation.navigate("GetHelp", { orderId: data.orderId })}
+      />
+    );
+  }
 
   function renderTicket(ticket) {
     const { icon, tone, label } = TICKET_STATUS_APPEARANCE[ticket.status];
@@ -31,13 +47,16 @@ export function SupportScreen({ navigation }) {
     >
       <QueryList
         query={query}
+        intro={unsentMessages.map(renderUnsentMessage)}
         renderRow={renderTicket}
         emptyState={
-          <EmptyState
-            icon="headset"
-            title="No conversations yet"
-            message="For a problem with an order, open the order and tap Get Help."
-          />
+          unsentMessages.length === 0 && (
+            <EmptyState
+              icon="headset"
+              title="No conversations yet"
+              message="For a problem with an order, open the order and tap Get Help."
+            />
+          )
         }
       />
     </Screen>

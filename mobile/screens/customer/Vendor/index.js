@@ -13,7 +13,10 @@ export function VendorScreen({ route }) {
   const [isSearching, setIsSearching] = useState(false);
 
   return (
-    <Screen header={!vendorQuery.data && <Header title="Vendor" />} footer={cart.vendor?.id === vendorId && <ViewCartButton />}>
+    <Screen
+      header={!vendorQuery.data && <Header title="Vendor" />}
+      footer={cart.vendor?.id === vendorId && <ViewCartButton />}
+    >
       <QueryContent query={vendorQuery}>
         {(vendor) =>
           isSearching ? (
